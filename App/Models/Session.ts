@@ -1,0 +1,1 @@
+export type Session = {token: string; userId: string; email: string};
