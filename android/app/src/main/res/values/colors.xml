@@ -1,0 +1,3 @@
+<resources>
+    <color name="header">#0B4357</color>
+</resources>
