@@ -1,0 +1,76 @@
+import {
+  ArchivedProjectError,
+  isAllowedInArchive,
+  reopensProject,
+} from '../Models/ProjectWriteRules';
+import {createUpdate, type RecordChange} from '../Models/RecordChange';
+import type {SqlStatement} from '../Services/SqlDatabase';
+import {encodeValue, getColumns} from './Columns';
+import {selectRecord} from './SelectRecords';
+import {getCorrectedNowMs, type UserDatabase} from './UserDatabase';
+
+/**
+ * The path of every local write. In one transaction it applies `changes`, sets `updatedAt`, marks
+ * the rows as unsynced and reopens a completed project whose structure or results change.
+ *
+ * @param projectId The project to which all changes belong; null for the profile.
+ * @throws ArchivedProjectError
+ */
+export async function writeRecords(
+  database: UserDatabase,
+  projectId: string | null,
+  changes: RecordChange[],
+): Promise<void> {
+  const [project, nowMs] = await Promise.all([
+    projectId === null ? null : selectRecord(database, 'project', projectId),
+    getCorrectedNowMs(database),
+  ]);
+  if (project?.status === 'archived' && !isAllowedInArchive(changes)) {
+    throw new ArchivedProjectError(project.id);
+  }
+  const reopening =
+    project?.status === 'completed' && changes.some(reopensProject)
+      ? [createReopening(project.id)]
+      : [];
+  await database.sql.executeBatch(
+    [...reopening, ...changes].map(change =>
+      change.type === 'insert' ? buildInsert(change, nowMs) : buildUpdate(change, nowMs),
+    ),
+  );
+}
+
+// The closing work was answered for the earlier work, so the next completion asks again.
+function createReopening(projectId: string): RecordChange {
+  return createUpdate('project', projectId, {
+    status: 'active',
+    completedAt: null,
+    heaterReset: null,
+    scaldProtectionRestored: null,
+    hotWaterDrained: null,
+  });
+}
+
+function buildInsert({entity, fields}: RecordChange, nowMs: number): SqlStatement {
+  const columns = Object.keys(getColumns(entity));
+  return {
+    sql: `INSERT INTO ${entity} (${columns.join(', ')}, updatedAt, deleted, isUnsynced)
+          VALUES (${'?, '.repeat(columns.length)}?, 0, 1)`,
+    parameters: [...columns.map(column => encodeValue(fields[column])), nowMs],
+  };
+}
+
+function buildUpdate({entity, id, fields}: RecordChange, nowMs: number): SqlStatement {
+  const columns = Object.keys(fields);
+  const assignments = columns.map(column => `${column} = ?`);
+  const parameters = columns.map(column => encodeValue(fields[column]));
+  if (columns.some(column => getColumns(entity)[column] !== 'local')) {
+    assignments.push('updatedAt = MAX(?, updatedAt + 1)', 'isUnsynced = 1');
+    parameters.push(nowMs);
+  }
+  // A finished run never changes, except by deletion.
+  const guard = entity === 'run' && !('deleted' in fields) ? " AND result = 'running'" : '';
+  return {
+    sql: `UPDATE ${entity} SET ${assignments.join(', ')} WHERE id = ?${guard}`,
+    parameters: [...parameters, id],
+  };
+}
