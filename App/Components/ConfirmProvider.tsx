@@ -1,0 +1,37 @@
+import {createContext, useCallback, useContext, useState, type ReactNode} from 'react';
+
+import {ConfirmDialog, type ConfirmOptions} from './ConfirmDialog';
+
+type Confirm = (options: ConfirmOptions) => Promise<boolean>;
+type Question = {options: ConfirmOptions; resolve: (isConfirmed: boolean) => void};
+
+const ConfirmContext = createContext<Confirm>(() =>
+  Promise.reject(new Error('useConfirm needs a ConfirmProvider')),
+);
+
+/** Do not call the returned function while another dialog is open; see `Dialog`. */
+export function useConfirm(): Confirm {
+  return useContext(ConfirmContext);
+}
+
+export function ConfirmProvider({children}: {children: ReactNode}) {
+  const [question, setQuestion] = useState<Question | null>(null);
+  const confirm = useCallback<Confirm>(
+    options => new Promise(resolve => setQuestion({options, resolve})),
+    [],
+  );
+  return (
+    <ConfirmContext value={confirm}>
+      {children}
+      {question && (
+        <ConfirmDialog
+          {...question.options}
+          onAnswer={isConfirmed => {
+            setQuestion(null);
+            question.resolve(isConfirmed);
+          }}
+        />
+      )}
+    </ConfirmContext>
+  );
+}
