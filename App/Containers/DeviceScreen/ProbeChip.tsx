@@ -1,0 +1,3 @@
+export function ProbeChip() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function InterruptedRunDialog() {
+  return null;
+}

@@ -1,0 +1,9 @@
+import {HeaderBar} from '../../Components/HeaderBar';
+import {Screen} from '../../Components/Screen';
+import type {ScreenProps} from '../Root/Routes';
+
+export function RunWizardScreen({navigation, route}: ScreenProps<'RunWizard'>) {
+  return (
+    <Screen header={<HeaderBar title={route.name} onBack={navigation.goBack} />}>{null}</Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import {HeaderBar} from '../../Components/HeaderBar';
+import {Screen} from '../../Components/Screen';
+import type {ScreenProps} from '../Root/Routes';
+
+export function SettingsScreen({navigation, route}: ScreenProps<'Settings'>) {
+  return (
+    <Screen header={<HeaderBar title={route.name} onBack={navigation.goBack} />}>{null}</Screen>
+  );
+}

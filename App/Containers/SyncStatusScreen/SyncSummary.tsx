@@ -1,0 +1,3 @@
+export function SyncSummary() {
+  return null;
+}

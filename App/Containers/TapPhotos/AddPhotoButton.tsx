@@ -1,0 +1,3 @@
+export function AddPhotoButton(_props: {projectId: string; tapId: string}) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PhotoStrip(_props: {projectId: string; tapId: string}) {
+  return null;
+}

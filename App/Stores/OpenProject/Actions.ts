@@ -1,0 +1,9 @@
+import {createAction} from '@reduxjs/toolkit';
+
+import type {ProjectContents} from '../../Models/Records';
+
+export const OpenProjectActions = {
+  open: createAction<string>('openProject/open'),
+  loaded: createAction<{projectId: string; contents: ProjectContents | null}>('openProject/loaded'),
+  loadFailed: createAction<{projectId: string}>('openProject/loadFailed'),
+};

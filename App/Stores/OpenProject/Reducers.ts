@@ -1,0 +1,24 @@
+import {createReducer, freeze} from '@reduxjs/toolkit';
+
+import {SessionActions} from '../Session/Actions';
+import {OpenProjectActions} from './Actions';
+import {INITIAL_OPEN_PROJECT_STATE} from './InitialState';
+
+export const openProjectReducer = createReducer(INITIAL_OPEN_PROJECT_STATE, builder => {
+  builder
+    .addCase(OpenProjectActions.open, (state, {payload: projectId}) =>
+      state.projectId === projectId && state.status === 'ready'
+        ? state
+        : {projectId, status: 'loading', contents: null},
+    )
+    .addCase(OpenProjectActions.loaded, (state, {payload: {projectId, contents}}) =>
+      state.projectId === projectId
+        ? // A shallow freeze keeps Immer from walking thousands of records.
+          {projectId, status: contents ? 'ready' : 'missing', contents: freeze(contents)}
+        : state,
+    )
+    .addCase(OpenProjectActions.loadFailed, (state, {payload: {projectId}}) =>
+      state.projectId === projectId ? {projectId, status: 'error', contents: null} : state,
+    )
+    .addCase(SessionActions.ended, () => INITIAL_OPEN_PROJECT_STATE);
+});

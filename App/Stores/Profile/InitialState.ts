@@ -1,0 +1,3 @@
+export type ProfileState = object;
+
+export const INITIAL_PROFILE_STATE: ProfileState = {};

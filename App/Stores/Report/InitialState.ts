@@ -1,0 +1,3 @@
+export type ReportState = object;
+
+export const INITIAL_REPORT_STATE: ReportState = {};

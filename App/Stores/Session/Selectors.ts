@@ -1,0 +1,5 @@
+import type {RootState} from '../RootState';
+
+export const selectSessionStatus = (state: RootState) => state.session.status;
+export const selectUserId = (state: RootState) => state.session.userId;
+export const selectIsSessionExpired = (state: RootState) => state.session.isExpired;

@@ -1,0 +1,3 @@
+export type TapState = object;
+
+export const INITIAL_TAP_STATE: TapState = {};
