@@ -1,0 +1,5 @@
+import type {CameraViewProps} from '../../../App/Services/Views';
+
+export function BrowserCameraView(_props: CameraViewProps) {
+  return null;
+}

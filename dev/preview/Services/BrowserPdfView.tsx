@@ -1,0 +1,5 @@
+import type {PdfViewProps} from '../../../App/Services/Views';
+
+export function BrowserPdfView(_props: PdfViewProps) {
+  return null;
+}

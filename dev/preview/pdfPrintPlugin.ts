@@ -1,0 +1,5 @@
+import type {Plugin} from 'vite';
+
+export function createPdfPrintPlugin(): Plugin {
+  return {name: 'pdf-print'};
+}
