@@ -21,7 +21,7 @@ from app.media.routes import router as media_router
 from app.media.storage import MediaStorage
 from app.sync.routes import router as sync_router
 
-GZIP_LEVEL = 1
+GZIP_LEVEL = 1  # Higher levels cost much more time than they save in size.
 
 
 @asynccontextmanager

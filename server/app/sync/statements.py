@@ -1,7 +1,7 @@
 """SQL that moves records between JSON and the typed tables.
 
-PostgreSQL does the conversion, because passing each reading through the driver as a Python object
-is several times slower. The statements are built once, and take named parameters.
+PostgreSQL does the conversion, so that the driver handles one string instead of a Python object
+per reading. The statements are built once, and take named parameters.
 """
 
 from typing import Any

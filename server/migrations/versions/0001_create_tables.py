@@ -14,6 +14,8 @@ TIMESTAMP = sa.DateTime(timezone=True)
 def upgrade() -> None:
     create_account_tables()
     create_record_tables()
+    # Keep a typical run (2.5 KB) uncompressed: compression took a quarter of the insert time.
+    op.execute("ALTER TABLE runs SET (toast_tuple_target = 8160)")
 
 
 def downgrade() -> None:
