@@ -1,21 +1,14 @@
 import js from '@eslint/js';
+import {defineConfig, globalIgnores} from 'eslint/config';
 import {createTypeScriptImportResolver} from 'eslint-import-resolver-typescript';
 import {importX} from 'eslint-plugin-import-x';
 import jest from 'eslint-plugin-jest';
 import reactHooks from 'eslint-plugin-react-hooks';
-import {defineConfig, globalIgnores} from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const PURE = ['Models', 'Helpers'];
-const PRESENTATION = [
-  ...PURE,
-  'Assets',
-  'Theme',
-  'Localization',
-  'Components',
-  'Services/Views.ts',
-];
+const PRESENTATION = [...PURE, 'Assets', 'Theme', 'Localization', 'Services/Views.ts'];
 
 /** What each directory of App/ may import from App/, besides itself. */
 const ALLOWED_IMPORTS = {

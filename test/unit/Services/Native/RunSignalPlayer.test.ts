@@ -1,4 +1,5 @@
 import {existsSync} from 'node:fs';
+
 import {Platform, Vibration} from 'react-native';
 
 import {playRunSignal} from '../../../../App/Services/Native/RunSignalPlayer';
