@@ -10,4 +10,3 @@ const DIGIT_ZERO_COUNTER = 'M56.4 58.5A5.4 5.4 0 0 1 67.2 58.5V69.5A5.4 5.4 0 0 
  * and launch screens are generated from it by `scripts/assets.mts`.
  */
 export const APP_MARK_PATH = DROP + DIGIT_SEVEN + DIGIT_ZERO_OUTLINE + DIGIT_ZERO_COUNTER;
-export const APP_MARK_COLOR = '#FFB23E';

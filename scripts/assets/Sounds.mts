@@ -1,6 +1,6 @@
 import {writeFile} from 'node:fs/promises';
 
-import type {RunSignal} from '../../App/Services/Phone.ts';
+import type {RunSignal} from '../../App/Services/Phone';
 
 type Tone = {frequencyHz: number; durationS: number};
 

@@ -12,6 +12,9 @@ import type {MediaTransfer} from '../MediaTransfer';
 import {createFileUri, deleteIfPresent} from './FileOperations';
 import {nativeFileStore} from './NativeFileStore';
 
+/** React Native's FormData takes a file as `{uri, name, type}`, which the DOM's type does not allow. */
+type NativeFormData = {append(name: string, value: unknown): void};
+
 /** Calls `abort` after REQUEST_TIMEOUT_MS without a call of `restart`. */
 function startStallTimer(abort: () => void): {restart: () => void; stop: () => void} {
   const restart = debounce(abort, REQUEST_TIMEOUT_MS);
@@ -39,7 +42,7 @@ async function fetchToFile(url: string, token: string, absolutePath: string): Pr
 export function createNativeMediaTransfer(apiClient: ApiClient): MediaTransfer {
   return {
     async uploadFile(token, path, mediaType) {
-      const form = new FormData();
+      const form: NativeFormData = new FormData();
       form.append('file', {
         uri: nativeFileStore.getUri(path),
         name: Util.basename(path),
