@@ -1,4 +1,10 @@
-import type {Instant} from './Instant';
+import {getElapsedMs, type Instant} from './Instant';
+
+export const MIN_BATTERY_PCT = 20;
+export const MAX_READING_AGE_MS = 5000;
+const MIN_STRONG_RSSI_DBM = -65;
+const MIN_MEDIUM_RSSI_DBM = -80;
+const MIN_RSSI_CHANGE_DB = 4;
 
 /** A connected probe. A text that the probe does not report is empty. */
 export type ProbeDetails = {
@@ -12,3 +18,56 @@ export type ProbeDetails = {
 
 /** Stamped on arrival. `tempC` is unrounded, and NaN when the probe sent an error value. */
 export type ProbeReading = {timestamp: Instant; tempC: number};
+
+export type DiscoveredProbe = {id: string; name: string; rssiDbm: number | null};
+
+export type SignalStrength = 'strong' | 'medium' | 'weak';
+
+/** `permissionDenied` can be requested again; `permissionBlocked` changes only in the settings. */
+export type BluetoothStatus =
+  'ready' | 'poweredOff' | 'permissionDenied' | 'permissionBlocked' | 'unsupported';
+
+export type ScanStatus = 'scanning' | 'throttled' | 'finished' | 'locationOff' | 'failed';
+
+export type ConnectFailureReason = 'connectFailed' | 'incompatibleProbe';
+
+export type SystemSettingsPage = 'bluetooth' | 'location';
+
+export function isBatteryLow({batteryPct}: Pick<ProbeDetails, 'batteryPct'>): boolean {
+  return batteryPct !== null && batteryPct < MIN_BATTERY_PCT;
+}
+
+export function isReadingStale(readingTimestamp: Instant, now: Instant): boolean {
+  return getElapsedMs(readingTimestamp, now) > MAX_READING_AGE_MS;
+}
+
+export function getSignalStrength(rssiDbm: number): SignalStrength {
+  if (rssiDbm >= MIN_STRONG_RSSI_DBM) {
+    return 'strong';
+  }
+  return rssiDbm >= MIN_MEDIUM_RSSI_DBM ? 'medium' : 'weak';
+}
+
+/**
+ * A new probe is sorted in by signal strength. A known one keeps its index, so that rows do not
+ * swap under a finger, and RSSI noise returns `probes` itself.
+ */
+export function mergeDiscoveredProbe(
+  probes: DiscoveredProbe[],
+  probe: DiscoveredProbe,
+): DiscoveredProbe[] {
+  const knownProbe = probes.find(({id}) => id === probe.id);
+  if (!knownProbe) {
+    const weakerIndex = probes.findIndex(other => getRssiDbm(other) < getRssiDbm(probe));
+    const index = weakerIndex === -1 ? probes.length : weakerIndex;
+    return [...probes.slice(0, index), probe, ...probes.slice(index)];
+  }
+  const hasChanged =
+    probe.name !== knownProbe.name ||
+    Math.abs(getRssiDbm(probe) - getRssiDbm(knownProbe)) >= MIN_RSSI_CHANGE_DB;
+  return hasChanged ? probes.map(other => (other === knownProbe ? probe : other)) : probes;
+}
+
+function getRssiDbm({rssiDbm}: DiscoveredProbe): number {
+  return rssiDbm ?? Number.MIN_SAFE_INTEGER;
+}
