@@ -1,5 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
+import {useAppSelector} from '../../Stores/Hooks';
+import {selectIsSessionExpired} from '../../Stores/Session/Selectors';
 import {AddManyScreen} from '../AddManyScreen/AddManyScreen';
 import {CameraScreen} from '../CameraScreen/CameraScreen';
 import {DeleteAccountScreen} from '../DeleteAccountScreen/DeleteAccountScreen';
@@ -18,13 +20,23 @@ import {SignInScreen} from '../SignInScreen/SignInScreen';
 import {SyncStatusScreen} from '../SyncStatusScreen/SyncStatusScreen';
 import {TapEditorScreen} from '../TapEditorScreen/TapEditorScreen';
 import type {RouteParams} from './Routes';
+import {SignInPrompt} from './SignInPrompt';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
 export function RootNavigator({isSignedIn}: {isSignedIn: boolean}) {
+  const isExpired = useAppSelector(selectIsSessionExpired);
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
-      {isSignedIn ? (
+    <Stack.Navigator
+      screenOptions={{headerShown: false}}
+      layout={({children, state}) => (
+        <>
+          {children}
+          {isExpired && <SignInPrompt routeName={state.routes[state.index]?.name} />}
+        </>
+      )}
+    >
+      {isSignedIn && (
         <>
           <Stack.Screen name="Projects" component={ProjectsScreen} />
           <Stack.Screen name="ProjectEditor" component={ProjectEditorScreen} />
@@ -46,7 +58,8 @@ export function RootNavigator({isSignedIn}: {isSignedIn: boolean}) {
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
         </>
-      ) : (
+      )}
+      {(!isSignedIn || isExpired) && (
         <>
           <Stack.Screen name="SignIn" component={SignInScreen} />
           <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />

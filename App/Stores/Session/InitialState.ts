@@ -1,5 +1,5 @@
 export type SessionState = {
-  status: 'restoring' | 'signedOut' | 'signedIn';
+  status: 'restoring' | 'signedOut' | 'signedIn' | 'failed';
   userId: string | null;
   email: string;
   /** The server refused the token. */

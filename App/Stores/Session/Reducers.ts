@@ -11,7 +11,9 @@ export const sessionReducer = createReducer(INITIAL_SESSION_STATE, builder => {
       isExpired: false,
     }))
     .addCase(SessionActions.expired, state => {
-      state.isExpired = true;
+      state.isExpired = state.status === 'signedIn';
     })
-    .addCase(SessionActions.ended, () => ({...INITIAL_SESSION_STATE, status: 'signedOut'}));
+    .addCase(SessionActions.ended, () => ({...INITIAL_SESSION_STATE, status: 'signedOut'}))
+    .addCase(SessionActions.failed, () => ({...INITIAL_SESSION_STATE, status: 'failed'}))
+    .addCase(SessionActions.restart, () => INITIAL_SESSION_STATE);
 });
