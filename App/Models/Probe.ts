@@ -5,6 +5,7 @@ export const MAX_READING_AGE_MS = 5000;
 const MIN_STRONG_RSSI_DBM = -65;
 const MIN_MEDIUM_RSSI_DBM = -80;
 const MIN_RSSI_CHANGE_DB = 4;
+const MAX_TEXT_LENGTH = 64;
 
 /** A connected probe. A text that the probe does not report is empty. */
 export type ProbeDetails = {
@@ -41,6 +42,12 @@ export function isReadingStale(readingTimestamp: Instant, now: Instant): boolean
   return getElapsedMs(readingTimestamp, now) > MAX_READING_AGE_MS;
 }
 
+/** Probes pad their texts with NUL or spaces. The result is stored with each run and synced. */
+export function normalizeProbeText(text: string): string {
+  const printableCharacters = Array.from(text).filter(character => character >= ' ');
+  return printableCharacters.slice(0, MAX_TEXT_LENGTH).join('').trim();
+}
+
 export function getSignalStrength(rssiDbm: number): SignalStrength {
   if (rssiDbm >= MIN_STRONG_RSSI_DBM) {
     return 'strong';
@@ -64,7 +71,8 @@ export function mergeDiscoveredProbe(
   }
   const hasChanged =
     probe.name !== knownProbe.name ||
-    Math.abs(getRssiDbm(probe) - getRssiDbm(knownProbe)) >= MIN_RSSI_CHANGE_DB;
+    (probe.rssiDbm !== null &&
+      Math.abs(probe.rssiDbm - getRssiDbm(knownProbe)) >= MIN_RSSI_CHANGE_DB);
   return hasChanged ? probes.map(other => (other === knownProbe ? probe : other)) : probes;
 }
 

@@ -58,10 +58,19 @@ function* connectChosenProbe(
 
 function* keepLastProbeConnected(services: Services): Saga {
   const lastProbe = yield* select(selectLastProbe);
-  while (lastProbe) {
+  if (!lastProbe) {
+    return;
+  }
+  yield* put(ProbeActions.reconnectStarted());
+  yield* readBluetoothStatus(services, 'checkStatus');
+  while (true) {
+    const probe = yield* reconnectProbe(services, lastProbe.id);
+    const readingCount = yield* runConnection(services, probe);
     yield* put(ProbeActions.reconnectStarted());
-    yield* readBluetoothStatus(services, 'checkStatus');
-    yield* runConnection(services, yield* reconnectProbe(services, lastProbe.id));
+    // A probe that accepts connections but refuses notifications must not cause a tight loop.
+    if (readingCount === 0) {
+      yield* delay(RECONNECT_DELAY_MS);
+    }
   }
 }
 
@@ -78,8 +87,8 @@ function* reconnectProbe({probeClient}: Services, probeId: string): Saga<ProbeDe
   }
 }
 
-/** Returns when the connection is lost. */
-function* runConnection(services: Services, probe: ProbeDetails): Saga {
+/** Returns the number of readings, once the connection is lost. */
+function* runConnection(services: Services, probe: ProbeDetails): Saga<number> {
   const {probeClient, runClock, crashReporter} = services;
   const events = createSubscriptionChannel<ProbeReading | ProbeError>(listener => {
     const subscriptions = [
@@ -92,11 +101,11 @@ function* runConnection(services: Services, probe: ProbeDetails): Saga {
   try {
     yield* put(SettingsActions.setLastProbe(probe));
     yield* put(ProbeActions.connected({probe, timestamp: runClock.getInstant()}));
-    while (true) {
+    for (let readingCount = 0; ; readingCount += 1) {
       const event = yield* take(events);
       if (event instanceof ProbeError) {
         crashReporter.recordError('bluetooth', event);
-        return;
+        return readingCount;
       }
       yield* put(ProbeActions.readingReceived(event));
     }

@@ -9,21 +9,17 @@ import type {
 import type {Unsubscribe} from './Unsubscribe';
 
 export type ProbeErrorCode =
-  | ConnectFailureReason
-  | 'bluetoothUnavailable'
-  | 'connectionLost'
-  | 'locationOff'
-  | 'scanFailed'
-  | 'scanThrottled';
+  ConnectFailureReason | 'connectionLost' | 'locationOff' | 'scanFailed' | 'scanThrottled';
 
 export class ProbeError extends Error {
   override readonly name = 'ProbeError';
 
+  /** `errorCode` is the Bluetooth library's own code, for the crash report. */
   constructor(
     readonly code: ProbeErrorCode,
-    detail = '',
+    readonly errorCode?: number,
   ) {
-    super(detail ? `${code}: ${detail}` : code);
+    super(errorCode === undefined ? code : `${code} with errorCode ${errorCode}`);
   }
 }
 
