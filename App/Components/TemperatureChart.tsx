@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Platform, View, type StyleProp, type ViewStyle} from 'react-native';
+import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {Circle, G, Line, Rect, Text} from 'react-native-svg';
 import {LineChart} from 'react-native-svg-charts';
 
@@ -9,7 +9,7 @@ import {getChartScale, type ChartScale} from '../Models/ChartScale';
 import type {RunReadings} from '../Models/Records';
 import {LOG_DURATION_MS} from '../Models/RunStateMachine';
 import {THRESHOLD_C} from '../Models/Temperature';
-import {Colors, CommonStyles} from '../Theme';
+import {Colors, CommonStyles, SVG_FONT_FAMILY} from '../Theme';
 
 const CONTENT_INSET = {top: 8, right: 6, bottom: 24, left: 28};
 const TIME_TICKS = [
@@ -21,7 +21,7 @@ const TIME_TICKS = [
 const AXIS_TEXT = {
   fill: Colors.textMuted,
   fontSize: 13,
-  fontFamily: Platform.select({ios: 'System', default: 'sans-serif'}),
+  fontFamily: SVG_FONT_FAMILY,
 };
 
 /** LineChart injects the scales `x` and `y` into its children. */

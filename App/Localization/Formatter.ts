@@ -47,7 +47,7 @@ export function createFormatter(language: Language) {
     return t(`runOutcome.${run.failReason ?? 'interrupted'}`, {
       // The failing reading is the run's minimum.
       temperature: run.minC === null ? '' : formatTemperature(run.minC),
-      duration: formatDuration((run.logEndAt ?? 0) - (run.logStartAt ?? 0)),
+      duration: formatLogDuration(run),
     });
   }
 
@@ -66,6 +66,10 @@ export function createFormatter(language: Language) {
 export function formatDuration(durationMs: number): string {
   const totalSeconds = Math.floor(durationMs / 1000);
   return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
+}
+
+export function formatLogDuration(run: RunHeader): string {
+  return formatDuration((run.logEndAt ?? 0) - (run.logStartAt ?? 0));
 }
 
 export function formatTime(timestamp: number, utcOffsetMinutes?: number): string {

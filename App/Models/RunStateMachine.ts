@@ -78,6 +78,18 @@ export function summarizeInterruptedRun(summary: RunSummary): RunSummary {
     : closeSummary(summary, 'failed', 'signalLost');
 }
 
+/** The time spent in the current phase, for display only. */
+export function getPhaseElapsedMs(state: WaitingState | LoggingState, now: Instant): number {
+  return state.phase === 'waiting'
+    ? getElapsedMs(state.waitStart, now)
+    : Math.min(LOG_DURATION_MS, now.monotonicMs - state.logStart.monotonicMs);
+}
+
+/** Null unless the event is a valid reading. An invalid reading counts as a tick. */
+export function getValidTemperature(event: RunEvent): number | null {
+  return event.type === 'reading' ? normalizeTemperature(event.tempC) : null;
+}
+
 function applyWaitingEvent(state: WaitingState, event: RunEvent): RunState {
   if (getElapsedMs(state.waitStart, event.timestamp) >= HEATING_TIMEOUT_MS) {
     return finishRun(state, 'failed', 'timeoutHeating');
@@ -125,10 +137,6 @@ function applyLoggingEvent(state: LoggingState, event: RunEvent): RunState {
     return finishRun(nextState, 'failed', 'belowThreshold');
   }
   return elapsedMs === LOG_DURATION_MS ? finishRun(nextState, 'passed', null) : nextState;
-}
-
-function getValidTemperature(event: RunEvent): number | null {
-  return event.type === 'reading' ? normalizeTemperature(event.tempC) : null;
 }
 
 function finishRun(

@@ -12,6 +12,11 @@ function cleanText(text: string): string {
   return text.replace(UNSTORABLE_CHARACTERS, '').normalize('NFC').trim();
 }
 
+/** For a name that a device reports, which no user can correct if the server refuses it. */
+export function toStorableName(text: string): string {
+  return cleanText(cleanText(text).slice(0, MAX_NAME_LENGTH));
+}
+
 export const optionalNameSchema = z
   .string()
   .overwrite(text => cleanText(text).replace(/\s+/g, ' '))

@@ -1,4 +1,7 @@
-import type {TextStyle} from 'react-native';
+import {Platform, type TextStyle} from 'react-native';
+
+/** SVG text does not inherit the system font. */
+export const SVG_FONT_FAMILY = Platform.select({ios: 'System', default: 'Roboto, sans-serif'});
 
 export const Fonts = {
   caption: {fontSize: 13, lineHeight: 18},

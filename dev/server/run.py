@@ -56,6 +56,11 @@ def parse_arguments() -> argparse.Namespace:
         action="store_true",
         help="use a new database and media directory, and delete both on exit",
     )
+    parser.add_argument(
+        "--prepare-only",
+        action="store_true",
+        help="create and migrate the database, add the test login and exit",
+    )
     return parser.parse_args()
 
 
@@ -116,7 +121,8 @@ def main() -> None:
                 f"({str(error).splitlines()[0]})"
             )
         add_test_login(settings.database_url)
-        serve_api(settings, arguments.host, arguments.port)
+        if not arguments.prepare_only:
+            serve_api(settings, arguments.host, arguments.port)
 
 
 if __name__ == "__main__":
