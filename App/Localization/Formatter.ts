@@ -16,7 +16,7 @@ export function createFormatter(language: Language) {
   }
 
   function formatTemperature(tempC: number): string {
-    return `${formatDecimal(tempC)} °C`;
+    return `${formatDecimal(tempC)}\u00A0°C`;
   }
 
   function formatDate(timestamp: number, utcOffsetMinutes?: number): string {
