@@ -1,9 +1,104 @@
-import {HeaderBar} from '../../Components/HeaderBar';
-import {Screen} from '../../Components/Screen';
-import type {ScreenProps} from '../Root/Routes';
+import {useCallback, useEffect, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, View, type ListRenderItem} from 'react-native';
+import {useDispatch} from 'react-redux';
 
-export function ProjectsScreen({navigation, route}: ScreenProps<'Projects'>) {
+import {Button} from '../../Components/Button';
+import {HeaderBar} from '../../Components/HeaderBar';
+import {IconButton} from '../../Components/IconButton';
+import {Screen} from '../../Components/Screen';
+import {searchProjects} from '../../Models/ProjectList';
+import type {Project} from '../../Models/Records';
+import {useAppSelector} from '../../Stores/Hooks';
+import {ProjectListActions} from '../../Stores/ProjectList/Actions';
+import {selectListedProjects, selectProjectListStatus} from '../../Stores/ProjectList/Selectors';
+import {CommonStyles} from '../../Theme';
+import {ProbeChip} from '../DeviceScreen/ProbeChip';
+import type {ScreenProps} from '../Root/Routes';
+import {RepeatProjectDialog} from '../Shared/RepeatProjectDialog';
+import {SyncBanner} from '../SyncStatusScreen/SyncBanner';
+import {EmptyProjectList} from './EmptyProjectList';
+import {ProjectCard} from './ProjectCard';
+import {styles} from './ProjectsScreenStyle';
+import {ProjectTabs} from './ProjectTabs';
+import {SearchField} from './SearchField';
+
+export function ProjectsScreen({navigation}: ScreenProps<'Projects'>) {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const projects = useAppSelector(selectListedProjects);
+  const isReady = useAppSelector(selectProjectListStatus) === 'ready';
+  const [query, setQuery] = useState('');
+  const [projectToRepeat, setProjectToRepeat] = useState<Project | null>(null);
+  const matches = useMemo(() => searchProjects(projects, query), [projects, query]);
+
+  useEffect(() => {
+    dispatch(ProjectListActions.openTab('active'));
+  }, [dispatch]);
+
+  const renderCard = useCallback<ListRenderItem<Project>>(
+    ({item}) => <ProjectCard project={item} onRepeat={setProjectToRepeat} />,
+    [],
+  );
+  const openEditor = () => navigation.navigate('ProjectEditor', {});
+
   return (
-    <Screen header={<HeaderBar title={route.name} onBack={navigation.goBack} />}>{null}</Screen>
+    <Screen
+      header={
+        <HeaderBar
+          title={t('projects.title')}
+          actions={
+            <>
+              <ProbeChip />
+              <IconButton
+                icon="cog-outline"
+                label={t('projects.settings')}
+                onPress={() => navigation.navigate('Settings')}
+                isOnHeader
+              />
+            </>
+          }
+        >
+          <ProjectTabs />
+        </HeaderBar>
+      }
+      footer={
+        projects.length > 0 && <Button icon="plus" label={t('projects.new')} onPress={openEditor} />
+      }
+    >
+      <FlatList
+        data={isReady ? matches : []}
+        renderItem={renderCard}
+        initialNumToRender={6}
+        maxToRenderPerBatch={4}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <View style={styles.listHeader}>
+            <SyncBanner />
+            {(projects.length > 0 || query !== '') && (
+              <SearchField query={query} onChange={setQuery} />
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyProjectList
+            query={query.trim()}
+            onClearSearch={() => setQuery('')}
+            onCreate={openEditor}
+          />
+        }
+        style={CommonStyles.fill}
+      />
+      {projectToRepeat && (
+        <RepeatProjectDialog
+          project={projectToRepeat}
+          onRepeated={projectId => navigation.navigate('ProjectDetail', {projectId})}
+          onClose={() => setProjectToRepeat(null)}
+        />
+      )}
+    </Screen>
   );
 }

@@ -1,3 +1,23 @@
-export type ProjectListState = object;
+import type {ProjectProgress, ProjectTab} from '../../Models/ProjectList';
+import type {Project} from '../../Models/Records';
 
-export const INITIAL_PROJECT_LIST_STATE: ProjectListState = {};
+export type ProjectListState = {
+  tab: ProjectTab;
+  status: 'loading' | 'ready' | 'error';
+  /** The projects of `tab`, in display order. */
+  projects: Project[];
+  /** Fills page by page, from the top of the list. */
+  progressById: Record<string, ProjectProgress>;
+  hasArchivedProjects: boolean;
+  /** The reference time for "Today" and "Yesterday". */
+  loadedAtMs: number;
+};
+
+export const INITIAL_PROJECT_LIST_STATE: ProjectListState = {
+  tab: 'active',
+  status: 'loading',
+  projects: [],
+  progressById: {},
+  hasArchivedProjects: false,
+  loadedAtMs: 0,
+};

@@ -1,0 +1,99 @@
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, View} from 'react-native';
+
+import {AppText} from '../../Components/AppText';
+import {Icon, LOCATION_ICONS} from '../../Components/Icon';
+import {IconButton} from '../../Components/IconButton';
+import {OverflowMenu, type OverflowMenuHandle} from '../../Components/OverflowMenu';
+import type {StatusCounts} from '../../Models/TapStatus';
+import type {LocationRowData} from '../../Models/TreeRows';
+import {Colors, CommonStyles} from '../../Theme';
+import {buildAddMenu, buildLocationMenu} from './TreeMenus';
+import {CHEVRON_SIZE, getIndent, styles} from './TreeRowStyle';
+import type {TreeActions} from './useTreeActions';
+
+export type TreeMode = 'edit' | 'reorder' | 'readOnly';
+
+type Props = {row: LocationRowData; mode: TreeMode; actions: TreeActions};
+
+export function LocationRow({row, mode, actions}: Props) {
+  const {t} = useTranslation();
+  const menuRef = useRef<OverflowMenuHandle>(null);
+  const {location, counts, isEmpty, isExpanded} = row;
+  const {name} = location;
+  const labelParts = [
+    name,
+    counts.total > 0
+      ? `${counts.passed} ${t('projects.ofTapsPassed', {count: counts.total})}`
+      : t('projects.noTaps'),
+    counts.failed > 0 && t('projectDetail.statusCount.failed', {value: counts.failed}),
+  ];
+
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={labelParts.filter(Boolean).join(', ')}
+        aria-expanded={isEmpty ? undefined : isExpanded}
+        onPress={() => actions.toggleLocation(location.id)}
+        onLongPress={() => menuRef.current?.open()}
+        style={({pressed}) => [
+          styles.target,
+          {paddingLeft: getIndent(row.depth) + (isEmpty ? CHEVRON_SIZE : 0)},
+          mode === 'readOnly' && styles.trailingPadding,
+          pressed && CommonStyles.pressed,
+        ]}
+      >
+        {!isEmpty && (
+          <Icon
+            name={isExpanded ? 'chevron-down' : 'chevron-right'}
+            size={CHEVRON_SIZE}
+            color={Colors.textMuted}
+          />
+        )}
+        <Icon name={LOCATION_ICONS[location.kind]} />
+        <View style={styles.content}>
+          <AppText variant="rowStrong" numberOfLines={3} style={styles.name}>
+            {name}
+          </AppText>
+          {counts.total > 0 && mode !== 'reorder' && <LocationProgress counts={counts} />}
+        </View>
+      </Pressable>
+      {mode === 'edit' && (
+        <>
+          {location.kind === 'room' ? (
+            <IconButton
+              icon="plus"
+              label={t('structure.addTapTo', {name})}
+              onPress={() => actions.addTap(location)}
+            />
+          ) : (
+            <OverflowMenu
+              icon="plus"
+              label={t('structure.addTo', {name})}
+              items={buildAddMenu(t, location, actions)}
+            />
+          )}
+          <OverflowMenu
+            ref={menuRef}
+            label={t('projects.actionsFor', {name})}
+            items={buildLocationMenu(t, row, actions)}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+/** The icon points to a failed tap that a collapsed location would otherwise hide. */
+function LocationProgress({counts}: {counts: StatusCounts}) {
+  return (
+    <View style={styles.count}>
+      {counts.failed > 0 && <Icon name="close-circle" size={14} color={Colors.failed} />}
+      <AppText color={counts.passed === counts.total ? Colors.passed : Colors.textMuted}>
+        {`${counts.passed}/${counts.total}`}
+      </AppText>
+    </View>
+  );
+}
