@@ -2,6 +2,8 @@ import {getElapsedMs, type Instant} from './Instant';
 
 export const MIN_BATTERY_PCT = 20;
 export const MAX_READING_AGE_MS = 5000;
+/** Android 12. Earlier versions guard Bluetooth scans with the location permission. */
+export const MIN_NEARBY_DEVICES_API_LEVEL = 31;
 const MIN_STRONG_RSSI_DBM = -65;
 const MIN_MEDIUM_RSSI_DBM = -80;
 const MIN_RSSI_CHANGE_DB = 4;

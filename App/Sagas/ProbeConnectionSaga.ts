@@ -23,6 +23,9 @@ import {
 export const RECONNECT_DELAY_MS = 2000;
 const STALE_CHECK_INTERVAL_MS = 500;
 
+// The error is wrapped, because `take` throws a bare Error that it finds in a channel.
+type ConnectionEvent = {reading: ProbeReading} | {error: ProbeError};
+
 export function* watchProbeConnection(services: Services): Saga {
   try {
     let task = yield* fork(keepLastProbeConnected, services);
@@ -46,7 +49,8 @@ function* connectChosenProbe(
   {id, name}: Pick<DiscoveredProbe, 'id' | 'name'>,
 ): Saga {
   try {
-    yield* runConnection(services, yield* call(() => services.probeClient.connect(id)));
+    const probe = yield* call(() => services.probeClient.connect(id));
+    yield* runConnection(services, probe);
   } catch (error) {
     services.crashReporter.recordError('bluetooth', error);
     const isIncompatible = error instanceof ProbeError && error.code === 'incompatibleProbe';
@@ -90,10 +94,10 @@ function* reconnectProbe({probeClient}: Services, probeId: string): Saga<ProbeDe
 /** Returns the number of readings, once the connection is lost. */
 function* runConnection(services: Services, probe: ProbeDetails): Saga<number> {
   const {probeClient, runClock, crashReporter} = services;
-  const events = createSubscriptionChannel<ProbeReading | ProbeError>(listener => {
+  const events = createSubscriptionChannel<ConnectionEvent>(listener => {
     const subscriptions = [
-      probeClient.subscribeToReadings(listener),
-      probeClient.subscribeToConnectionLoss(listener),
+      probeClient.subscribeToReadings(reading => listener({reading})),
+      probeClient.subscribeToConnectionLoss(error => listener({error})),
     ];
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
   });
@@ -103,11 +107,11 @@ function* runConnection(services: Services, probe: ProbeDetails): Saga<number> {
     yield* put(ProbeActions.connected({probe, timestamp: runClock.getInstant()}));
     for (let readingCount = 0; ; readingCount += 1) {
       const event = yield* take(events);
-      if (event instanceof ProbeError) {
-        crashReporter.recordError('bluetooth', event);
+      if ('error' in event) {
+        crashReporter.recordError('bluetooth', event.error);
         return readingCount;
       }
-      yield* put(ProbeActions.readingReceived(event));
+      yield* put(ProbeActions.readingReceived(event.reading));
     }
   } finally {
     events.close();

@@ -1,7 +1,7 @@
 import type {Action} from '@reduxjs/toolkit';
 import {call, delay, put, race, take, takeLatest} from 'typed-redux-saga';
 
-import {ProbeError, type ScanEvent} from '../Services/ProbeClient';
+import type {ProbeError, ScanEvent} from '../Services/ProbeClient';
 import type {Services} from '../Services/Services';
 import {PhoneActions} from '../Stores/Phone/Actions';
 import {ProbeActions} from '../Stores/Probe/Actions';
@@ -78,10 +78,10 @@ function* collectProbesUntilError({probeClient}: Services): Saga<ProbeError> {
   try {
     while (true) {
       const event = yield* take(events);
-      if (event instanceof ProbeError) {
-        return event;
+      if ('error' in event) {
+        return event.error;
       }
-      yield* put(ProbeActions.probeDiscovered(event));
+      yield* put(ProbeActions.probeDiscovered(event.probe));
     }
   } finally {
     events.close();

@@ -24,7 +24,7 @@ export class ProbeError extends Error {
 }
 
 /** An error ends the scan. */
-export type ScanEvent = DiscoveredProbe | ProbeError;
+export type ScanEvent = {probe: DiscoveredProbe} | {error: ProbeError};
 
 /** Holds at most one scan and one connection. */
 export interface ProbeClient {

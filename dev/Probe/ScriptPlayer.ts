@@ -5,13 +5,14 @@ import {getRoomTempC, PROBE_SCRIPTS, type ProbeScriptId, type ScriptStep} from '
 import type {ScriptedProbeClient} from './ScriptedProbeClient';
 
 export const READING_INTERVAL_MS = 1000;
+export const DEFAULT_SCRIPT_ID: ProbeScriptId = 'warmUp';
 
 export type ObservableStore = {getState(): RootState; subscribe(listener: () => void): unknown};
 
 /** Plays a script from the moment the wizard leaves its checklist, and room temperature otherwise. */
 export class ScriptPlayer {
   /** Null sends nothing, so that a test can emit its own readings. */
-  private scriptId: ProbeScriptId | null = 'warmUp';
+  private scriptId: ProbeScriptId | null = DEFAULT_SCRIPT_ID;
   private wizardStep: WizardStep | null = null;
   private second = 0;
   private isOutOfRange = false;

@@ -67,9 +67,11 @@ export class ScriptedProbeClient implements ProbeClient {
 
   startScan(listener: (event: ScanEvent) => void): Unsubscribe {
     if (this.isLocationOff) {
-      listener(new ProbeError('locationOff'));
+      listener({error: new ProbeError('locationOff')});
     } else {
-      this.nearbyProbes.forEach(({probe: {id, name}, rssiDbm}) => listener({id, name, rssiDbm}));
+      this.nearbyProbes.forEach(({probe: {id, name}, rssiDbm}) =>
+        listener({probe: {id, name, rssiDbm}}),
+      );
     }
     return () => undefined;
   }

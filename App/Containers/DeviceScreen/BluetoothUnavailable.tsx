@@ -1,10 +1,12 @@
+import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
+import {Platform} from 'react-native';
 import {useDispatch} from 'react-redux';
 
 import {Button} from '../../Components/Button';
 import {EmptyState} from '../../Components/EmptyState';
 import type {IconName} from '../../Components/Icon';
-import type {BluetoothStatus} from '../../Models/Probe';
+import {MIN_NEARBY_DEVICES_API_LEVEL, type BluetoothStatus} from '../../Models/Probe';
 import {PhoneActions} from '../../Stores/Phone/Actions';
 import {ProbeActions} from '../../Stores/Probe/Actions';
 
@@ -33,7 +35,7 @@ export function BluetoothUnavailable({status}: Props) {
       tone="warning"
       icon={ICONS[status]}
       title={t(`device.bluetooth.${status}.title`)}
-      message={t(`device.bluetooth.${status}.message`)}
+      message={t(`device.bluetooth.${status}.message`, {permission: getPermissionName(t)})}
     >
       {status === 'permissionDenied' && (
         <Button label={t('device.allowAccess')} onPress={startScan} />
@@ -49,4 +51,14 @@ export function BluetoothUnavailable({status}: Props) {
       )}
     </EmptyState>
   );
+}
+
+/** The name under which the system settings list the permission. */
+function getPermissionName(t: TFunction): string {
+  if (Platform.OS !== 'android') {
+    return t('device.permission.bluetooth');
+  }
+  return Platform.Version >= MIN_NEARBY_DEVICES_API_LEVEL
+    ? t('device.permission.nearbyDevices')
+    : t('device.permission.location');
 }

@@ -12,6 +12,7 @@ import {useAppSelector} from '../../Stores/Hooks';
 import {
   selectConnectionStatus,
   selectConnectedProbe,
+  selectHasSensorError,
   selectIsReadingStale,
   selectLiveTempC,
 } from '../../Stores/Probe/Selectors';
@@ -65,7 +66,8 @@ function LiveTemperature() {
   const {formatDecimal} = useFormatter();
   const tempC = useAppSelector(selectLiveTempC);
   const isStale = useAppSelector(selectIsReadingStale);
-  const isCurrent = tempC !== null && !isStale;
+  const hasSensorError = useAppSelector(selectHasSensorError);
+  const isCurrent = tempC !== null && !isStale && !hasSensorError;
 
   return (
     <View accessible style={styles.cardBody}>

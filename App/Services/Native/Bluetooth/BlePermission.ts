@@ -7,11 +7,9 @@ import {
   type PermissionStatus,
 } from 'react-native-permissions';
 
-import type {BluetoothStatus} from '../../../Models/Probe';
+import {MIN_NEARBY_DEVICES_API_LEVEL, type BluetoothStatus} from '../../../Models/Probe';
 
 type Refusal = Extract<BluetoothStatus, 'permissionDenied' | 'permissionBlocked'>;
-
-const ANDROID_12_API_LEVEL = 31;
 
 /** Each method returns null when the app may use Bluetooth. */
 export class BlePermission {
@@ -38,7 +36,7 @@ function getPermissions(): Permission[] {
   if (Platform.OS !== 'android') {
     return [PERMISSIONS.IOS.BLUETOOTH];
   }
-  return Platform.Version >= ANDROID_12_API_LEVEL
+  return Platform.Version >= MIN_NEARBY_DEVICES_API_LEVEL
     ? [PERMISSIONS.ANDROID.BLUETOOTH_SCAN, PERMISSIONS.ANDROID.BLUETOOTH_CONNECT]
     : [PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION];
 }

@@ -30,7 +30,7 @@ export class BleScanner {
     const failScan = (error: unknown) => {
       if (isActive) {
         stopScan();
-        listener(toScanError(error));
+        listener({error: toScanError(error)});
       }
     };
 
@@ -40,7 +40,8 @@ export class BleScanner {
         if (error) {
           failScan(error);
         } else if (isActive && device && isProbe(device)) {
-          listener({id: device.id, name: this.resolveName(device), rssiDbm: getRssiDbm(device)});
+          const name = this.resolveName(device);
+          listener({probe: {id: device.id, name, rssiDbm: getRssiDbm(device)}});
         }
       })
       .catch(failScan);
