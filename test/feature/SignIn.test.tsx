@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {press, typeText} from '../support/Interactions';
 import {
-  SignInPage,
+  signInPage,
   startSignedOutApp,
   stubAuthRoutes,
   TEST_PASSWORD,
@@ -23,7 +23,7 @@ describe('signing in', () => {
     const app = await startSignedOutApp();
     stubAuthRoutes(app, SESSION_RESPONSE);
 
-    await SignInPage.signIn();
+    await signInPage.signIn();
 
     expect(app.services.sessionStore.session).toEqual(TEST_SESSION);
     expect(app.navigationRef.getCurrentRoute()?.name).toBe('Projects');
@@ -33,7 +33,7 @@ describe('signing in', () => {
     const app = await startSignedOutApp();
     stubAuthRoutes(app, SESSION_RESPONSE);
 
-    await SignInPage.signIn();
+    await signInPage.signIn();
 
     expect(app.services.crashReporter.userId).toBe(TEST_SESSION.userId);
   });
@@ -41,7 +41,7 @@ describe('signing in', () => {
   it('trims and lower-cases the address, but not the password', async () => {
     const requests = stubAuthRoutes(await startSignedOutApp(), SESSION_RESPONSE);
 
-    await SignInPage.signIn(' Office@Example.com ', ' Secret 123 ');
+    await signInPage.signIn(' Office@Example.com ', ' Secret 123 ');
 
     expect(requests).toEqual([
       {url: '/auth/login', body: {email: 'office@example.com', password: ' Secret 123 '}},
@@ -58,7 +58,7 @@ describe('signing in', () => {
   ])('explains the response %s and keeps the input', async (response, expectedMessage) => {
     stubAuthRoutes(await startSignedOutApp(), response);
 
-    await SignInPage.signIn();
+    await signInPage.signIn();
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(screen.getByLabelText('Password')).toHaveDisplayValue(TEST_PASSWORD);
@@ -69,7 +69,7 @@ describe('signing in', () => {
     stubAuthRoutes(app, SESSION_RESPONSE);
     jest.spyOn(app.services.sessionStore, 'saveSession').mockRejectedValue(new Error('locked'));
 
-    await SignInPage.signIn();
+    await signInPage.signIn();
 
     expect(app.store.getState().notice.latest?.tone).toBe('negative');
     expect(screen.getByRole('button', {name: 'Sign in'})).toBeEnabled();
@@ -89,7 +89,7 @@ describe('creating an account', () => {
     const app = await startSignedOutApp();
     const requests = stubAuthRoutes(app, SESSION_RESPONSE);
 
-    await SignInPage.createAccount();
+    await signInPage.createAccount();
 
     expect(requests.map(request => request.url)).toEqual(['/auth/register']);
     expect(app.navigationRef.getCurrentRoute()?.name).toBe('Projects');
@@ -98,7 +98,7 @@ describe('creating an account', () => {
   it('says when the address is taken', async () => {
     stubAuthRoutes(await startSignedOutApp(), 409);
 
-    await SignInPage.createAccount();
+    await signInPage.createAccount();
 
     expect(screen.getByText(/already an account for this address/)).toBeOnTheScreen();
   });
@@ -106,7 +106,7 @@ describe('creating an account', () => {
   it('sends no request for a password that is too short', async () => {
     const requests = stubAuthRoutes(await startSignedOutApp(), SESSION_RESPONSE);
 
-    await SignInPage.createAccount(TEST_SESSION.email, 'short');
+    await signInPage.createAccount(TEST_SESSION.email, 'short');
 
     expect(screen.getByText('Use at least 8 characters.')).toBeOnTheScreen();
     expect(requests).toEqual([]);

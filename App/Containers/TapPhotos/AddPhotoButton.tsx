@@ -1,3 +1,42 @@
-export function AddPhotoButton(_props: {projectId: string; tapId: string}) {
-  return null;
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+
+import {Button} from '../../Components/Button';
+import {getRemainingPhotoCount, MAX_PHOTOS_PER_TAP} from '../../Models/TapPhoto';
+import {NoticeActions} from '../../Stores/Notice/Actions';
+import type {TapReference} from '../../Stores/Tap/Actions';
+import type {Navigation} from '../Root/Routes';
+import {useTapDetails} from './useTapDetails';
+
+type Props = TapReference & {
+  /** Called on every press, also when the tap takes no more photos. */
+  onPress?: () => void;
+};
+
+/** Opens the Camera screen, which also offers the library. */
+export function AddPhotoButton({projectId, tapId, onPress}: Props) {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const navigation = useNavigation<Navigation>();
+  const photoCount = useTapDetails(tapId)?.photos.length ?? 0;
+
+  function openCamera() {
+    onPress?.();
+    if (getRemainingPhotoCount(photoCount) > 0) {
+      navigation.navigate('Camera', {projectId, tapId});
+    } else {
+      const values = {max: MAX_PHOTOS_PER_TAP};
+      dispatch(NoticeActions.show({tone: 'neutral', messageKey: 'photos.limitReached', values}));
+    }
+  }
+
+  return (
+    <Button
+      label={t('photos.add')}
+      variant="secondary"
+      icon="camera-outline"
+      onPress={openCamera}
+    />
+  );
 }

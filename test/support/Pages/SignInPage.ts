@@ -5,7 +5,7 @@ import {TEST_SESSION} from '../TestSession';
 
 export const TEST_PASSWORD = 'correct horse battery';
 
-export const SignInPage = {
+export const signInPage = {
   async signIn(email = TEST_SESSION.email, password = TEST_PASSWORD) {
     await typeText('E-mail', email);
     await typeText('Password', password);

@@ -1,0 +1,130 @@
+import {useNavigation} from '@react-navigation/native';
+import isEmpty from 'lodash/isEmpty';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '../../Components/Button';
+import {ButtonRow} from '../../Components/ButtonRow';
+import {FormScrollContent} from '../../Components/FormScrollContent';
+import {HeaderBar} from '../../Components/HeaderBar';
+import {IconButton} from '../../Components/IconButton';
+import {Screen} from '../../Components/Screen';
+import {reopensProject} from '../../Models/ProjectWriteRules';
+import {createUpdate} from '../../Models/RecordChange';
+import type {Tap} from '../../Models/Records';
+import {getChangedValues, getFormValues, type TapFormValues} from '../../Models/TapForm';
+import {useAppSelector, useRequest} from '../../Stores/Hooks';
+import {selectIsArchived} from '../../Stores/OpenProject/Selectors';
+import {TapActions} from '../../Stores/Tap/Actions';
+import {useConfirmReopen} from '../Shared/useConfirmReopen';
+import {useDiscardGuard} from '../Shared/useDiscardGuard';
+import {useStartWizard} from '../Shared/useStartWizard';
+import {PhotoSection} from './PhotoSection';
+import {StatusCard} from './StatusCard';
+import {TapFields} from './TapFields';
+import {TapHistory} from './TapHistory';
+import {useDeleteTap} from './useDeleteTap';
+import {useTapForm} from './useTapForm';
+
+export function StoredTapEditor({tap}: {tap: Tap}) {
+  const {id: tapId, projectId} = tap;
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const confirmReopen = useConfirmReopen();
+  const startWizard = useStartWizard();
+  const deleteTap = useDeleteTap(tap);
+  const isArchived = useAppSelector(selectIsArchived);
+  const [updateTap, isSaving] = useRequest(TapActions.update);
+  const [isRunRequested, setIsRunRequested] = useState(false);
+  const form = useTapForm(getFormValues(tap));
+  const {isDirty} = form.formState;
+  const allowLeaving = useDiscardGuard(isDirty);
+
+  // An effect, because the save may have reopened the project and `startWizard` must see that.
+  useEffect(() => {
+    if (isRunRequested) {
+      setIsRunRequested(false);
+      void startWizard({projectId, tapId});
+    }
+  }, [isRunRequested, startWizard, projectId, tapId]);
+
+  async function saveValues(values: TapFormValues): Promise<boolean> {
+    const changedValues = getChangedValues(tap, values);
+    if (isEmpty(changedValues)) {
+      return true;
+    }
+    if (reopensProject(createUpdate('tap', tapId, changedValues)) && !(await confirmReopen())) {
+      return false;
+    }
+    return (await updateTap({projectId, tapId, values: changedValues})).isOk;
+  }
+
+  function closeEditor() {
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  const saveAndClose = form.handleSubmit(async values => {
+    if (await saveValues(values)) {
+      closeEditor();
+    }
+  });
+
+  const saveAndStartRun = form.handleSubmit(async values => {
+    if (await saveValues(values)) {
+      form.reset(values, {keepDirtyValues: false});
+      setIsRunRequested(true);
+    }
+  });
+
+  async function deleteAndClose() {
+    if (await deleteTap()) {
+      closeEditor();
+    }
+  }
+
+  return (
+    <Screen
+      header={
+        <HeaderBar
+          title={tap.label}
+          onBack={navigation.goBack}
+          actions={
+            !isArchived && (
+              <IconButton
+                icon="delete-outline"
+                label={t('tapEditor.delete')}
+                isOnHeader
+                onPress={deleteAndClose}
+              />
+            )
+          }
+        />
+      }
+      footer={
+        !isArchived && (
+          <ButtonRow>
+            <Button
+              label={t('common.save')}
+              variant={isDirty ? 'primary' : 'secondary'}
+              isBusy={isSaving}
+              onPress={saveAndClose}
+            />
+            <Button
+              label={t('tapEditor.startRun')}
+              variant={isDirty ? 'secondary' : 'primary'}
+              onPress={saveAndStartRun}
+            />
+          </ButtonRow>
+        )
+      }
+    >
+      <FormScrollContent>
+        <StatusCard tapId={tapId} />
+        <TapFields form={form} tapId={tapId} />
+        <PhotoSection projectId={projectId} tapId={tapId} />
+        <TapHistory tapId={tapId} />
+      </FormScrollContent>
+    </Screen>
+  );
+}
