@@ -17,7 +17,7 @@ const contactDraftSchema = z
     phone: optionalNameSchema,
     email: optionalEmailSchema,
   })
-  .refine(({name, role, phone, email}) => name !== '' || role + phone + email === '', {
+  .refine(contact => contact.name !== '' || isBlankContact(contact), {
     path: ['name'],
     error: 'validation.required',
   });
@@ -28,10 +28,9 @@ export const projectDraftSchema = z.object({
   street: optionalNameSchema,
   postcode: optionalNameSchema,
   city: optionalNameSchema,
-  // A valid contact without a name is entirely blank.
   contacts: z
     .array(contactDraftSchema)
-    .overwrite(contacts => contacts.filter(contact => contact.name !== '')),
+    .overwrite(contacts => contacts.filter(contact => !isBlankContact(contact))),
 });
 
 export type ProjectDraft = z.infer<typeof projectDraftSchema>;
@@ -55,6 +54,12 @@ export const EMPTY_PROJECT_DRAFT: ProjectDraft = {
   city: '',
   contacts: [],
 };
+
+export function isBlankContact(
+  contact: Record<'name' | 'role' | 'phone' | 'email', string>,
+): boolean {
+  return contact.name + contact.role + contact.phone + contact.email === '';
+}
 
 export function createProjectDraft({project, contacts}: ProjectDetails): ProjectDraft {
   const {name, customerName, street, postcode, city} = project;

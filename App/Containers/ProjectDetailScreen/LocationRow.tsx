@@ -66,7 +66,7 @@ export function LocationRow({row, mode, actions}: Props) {
             <IconButton
               icon="plus"
               label={t('structure.addTapTo', {name})}
-              onPress={() => actions.addTap(location)}
+              onPress={() => actions.addTap(location.id)}
             />
           ) : (
             <OverflowMenu

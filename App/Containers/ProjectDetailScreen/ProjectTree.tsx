@@ -14,7 +14,7 @@ import {styles} from './ProjectDetailScreenStyle';
 import {SummaryCard} from './SummaryCard';
 import {TreeRow} from './TreeRow';
 import {TreeToolbar} from './TreeToolbar';
-import {useRevealAdditions} from './useRevealAdditions';
+import {useRevealAddition} from './useRevealAddition';
 import {useTreeActions} from './useTreeActions';
 import {useTreeRows} from './useTreeRows';
 
@@ -26,8 +26,8 @@ export function ProjectTree({project, contacts, isReordering, onReorder}: Props)
   const listRef = useRef<FlatList<TreeRowData>>(null);
   const [locationEdit, setLocationEdit] = useState<LocationEdit | null>(null);
   const {rows, statusFilter, toggleLocation, expandLocations, setStatusFilter} = useTreeRows();
-  const actions = useTreeActions(project.id, toggleLocation, setLocationEdit);
-  const revealProps = useRevealAdditions(listRef, rows, expandLocations);
+  const {expectAddition, listProps} = useRevealAddition(listRef, rows, expandLocations);
+  const actions = useTreeActions(project.id, {toggleLocation, setLocationEdit, expectAddition});
   const isArchived = project.status === 'archived';
   const editableMode = isReordering ? 'reorder' : 'edit';
   const mode = isArchived ? 'readOnly' : editableMode;
@@ -72,7 +72,7 @@ export function ProjectTree({project, contacts, isReordering, onReorder}: Props)
         }
         contentContainerStyle={styles.list}
         style={CommonStyles.fill}
-        {...revealProps}
+        {...listProps}
       />
       {locationEdit && (
         <LocationDialog

@@ -24,13 +24,13 @@ export function buildAddMenu(
     items.push({
       label: t('structure.add.tap'),
       icon: TAP_ICONS.washbasin,
-      onSelect: () => actions.addTap(parent),
+      onSelect: () => actions.addTap(parent.id),
     });
   }
   items.push({
     label: t('addMany.title'),
     icon: 'plus-box-multiple-outline',
-    onSelect: () => actions.addMany(parentId, 'room'),
+    onSelect: () => actions.addMany(parentId),
   });
   return items;
 }
@@ -43,7 +43,7 @@ export function buildLocationMenu(
   const runItem: MenuItem = {
     label: t('structure.startRun'),
     icon: 'play',
-    onSelect: () => actions.startRun(location),
+    onSelect: () => actions.startRun(location.id),
   };
   const editItems: MenuItem[] = [
     {

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
 
-import type {Location, LocationKind} from '../../Models/Records';
 import type {Move} from '../../Models/StructureChanges';
 import {useRequest} from '../../Stores/Hooks';
 import {StructureActions} from '../../Stores/Structure/Actions';
@@ -12,11 +11,16 @@ import type {LocationEdit} from './LocationDialog';
 
 export type TreeActions = ReturnType<typeof useTreeActions>;
 
+type Callbacks = {
+  toggleLocation: (locationId: string) => void;
+  setLocationEdit: (edit: LocationEdit) => void;
+  expectAddition: () => void;
+};
+
 /** What the tree's rows can do. The result is stable, so that memoized rows do not re-render. */
 export function useTreeActions(
   projectId: string,
-  toggleLocation: (locationId: string) => void,
-  editLocation: (edit: LocationEdit) => void,
+  {toggleLocation, setLocationEdit, expectAddition}: Callbacks,
 ) {
   const navigation = useNavigation<Navigation>();
   const confirmReopen = useConfirmReopen();
@@ -26,19 +30,38 @@ export function useTreeActions(
   return useMemo(
     () => ({
       toggleLocation,
-      editLocation,
-      openTap: (tapId: string) => navigation.navigate('TapEditor', {projectId, tapId}),
-      addTap: ({id: locationId}: Location) =>
-        navigation.navigate('TapEditor', {projectId, locationId}),
-      addMany: (parentId: string | null, kind: LocationKind) =>
-        navigation.navigate('AddMany', {projectId, parentId, kind}),
-      startRun: ({id: locationId}: Location) => startWizard({projectId, locationId}),
+      editLocation(edit: LocationEdit) {
+        expectAddition();
+        setLocationEdit(edit);
+      },
+      openTap(tapId: string) {
+        expectAddition();
+        navigation.navigate('TapEditor', {projectId, tapId});
+      },
+      addTap(locationId: string) {
+        expectAddition();
+        navigation.navigate('TapEditor', {projectId, locationId});
+      },
+      addMany(parentId: string | null) {
+        expectAddition();
+        navigation.navigate('AddMany', {projectId, parentId, kind: 'room'});
+      },
+      startRun: (locationId: string) => startWizard({projectId, locationId}),
       async moveRow(move: Move) {
         if (await confirmReopen()) {
           await requestMove({...move, projectId});
         }
       },
     }),
-    [projectId, toggleLocation, editLocation, navigation, confirmReopen, startWizard, requestMove],
+    [
+      projectId,
+      toggleLocation,
+      setLocationEdit,
+      expectAddition,
+      navigation,
+      confirmReopen,
+      startWizard,
+      requestMove,
+    ],
   );
 }
