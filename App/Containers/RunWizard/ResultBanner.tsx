@@ -1,12 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {AppText} from '../../Components/AppText';
 import {Callout} from '../../Components/Callout';
 import {Card} from '../../Components/Card';
-import {Icon} from '../../Components/Icon';
 import {Spinner} from '../../Components/Spinner';
-import {STATUS_APPEARANCE} from '../../Components/StatusBadge';
 import {formatLogDuration} from '../../Localization/Formatter';
 import {useFormatter} from '../../Localization/useFormatter';
 import {AUTO_RETRY_START_C} from '../../Models/AutoRetry';
@@ -21,6 +18,7 @@ import {Colors, CommonStyles} from '../../Theme';
 import {LiveTemperature} from './LiveTemperature';
 import {styles} from './RunWizardStyle';
 import {useCurrentTempC} from './useCurrentTempC';
+import {VerdictBanner} from './VerdictBanner';
 
 /** Shows the verdict only once it is saved. */
 export function ResultBanner({run}: {run: Run}) {
@@ -67,15 +65,7 @@ function Verdict({run}: {run: Run}) {
   }
 
   return (
-    <View accessible role="alert" style={[styles.banner, {backgroundColor: Colors[status]}]}>
-      <Icon name={STATUS_APPEARANCE[status].icon} size={48} color={Colors.onStrong} />
-      <View style={CommonStyles.fill}>
-        <AppText variant="heading" color={Colors.onStrong}>
-          {t(`tapStatus.${status}`)}
-        </AppText>
-        <AppText color={Colors.onStrong}>{getExplanation()}</AppText>
-      </View>
-    </View>
+    <VerdictBanner status={status} title={t(`tapStatus.${status}`)} message={getExplanation()} />
   );
 }
 

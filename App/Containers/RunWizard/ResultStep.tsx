@@ -51,7 +51,11 @@ export function ResultStep({currentTap}: StepProps) {
         <Card>
           <RunMeasurements run={run} />
           <View style={styles.spreadRow}>
-            <AppText color={Colors.textMuted}>{formatRunTimes(run)}</AppText>
+            <AppText color={Colors.textMuted}>
+              {run.logStartAt === null
+                ? t('wizard.result.heatingSince', {time: formatRunTimes(run)})
+                : formatRunTimes(run)}
+            </AppText>
             <AppText color={Colors.textMuted}>
               {t('runCard.attempt', {number: run.attemptNo})}
             </AppText>

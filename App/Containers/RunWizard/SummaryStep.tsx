@@ -22,6 +22,7 @@ import {WizardActions} from '../../Stores/Wizard/Actions';
 import {selectWizardSummary} from '../../Stores/Wizard/Selectors';
 import {Colors, CommonStyles} from '../../Theme';
 import {styles} from './RunWizardStyle';
+import {VerdictBanner} from './VerdictBanner';
 
 export function SummaryStep() {
   const {t} = useTranslation();
@@ -83,26 +84,30 @@ export function SummaryStep() {
 
 function SummaryHeader({counts, openCount}: {counts: StatusCounts; openCount: number}) {
   const {t} = useTranslation();
-  const doneTitle = t(counts.skipped > 0 ? 'wizard.summary.allDone' : 'wizard.summary.allPassed');
+  const progress = t('wizard.summary.passedOfTotal', {passed: counts.passed, count: counts.total});
   return (
     <View style={styles.summaryHeader}>
-      <Card>
-        <View>
-          <AppText role="heading" variant="title">
-            {openCount > 0 ? t('wizard.summary.open', {count: openCount}) : doneTitle}
-          </AppText>
-          <AppText color={Colors.textMuted}>
-            {t('wizard.summary.passedOfTotal', {passed: counts.passed, count: counts.total})}
-          </AppText>
-        </View>
-        <TapProgressBar counts={counts} />
-        {TAP_STATUSES.filter(status => counts[status] > 0).map(status => (
-          <View key={status} accessible style={styles.spreadRow}>
-            <StatusBadge status={status} />
-            <AppText variant="title">{counts[status]}</AppText>
+      {counts.passed === counts.total ? (
+        <VerdictBanner status="passed" title={t('wizard.summary.allPassed')} message={progress} />
+      ) : (
+        <Card>
+          <View>
+            <AppText role="heading" variant="title">
+              {openCount > 0
+                ? t('wizard.summary.open', {count: openCount})
+                : t('wizard.summary.allDone')}
+            </AppText>
+            <AppText color={Colors.textMuted}>{progress}</AppText>
           </View>
-        ))}
-      </Card>
+          <TapProgressBar counts={counts} />
+          {TAP_STATUSES.filter(status => counts[status] > 0).map(status => (
+            <View key={status} accessible style={styles.spreadRow}>
+              <StatusBadge status={status} />
+              <AppText variant="title">{counts[status]}</AppText>
+            </View>
+          ))}
+        </Card>
+      )}
       {openCount > 0 ? (
         <SectionLabel text={t('wizard.summary.openTaps')} />
       ) : (
