@@ -1,3 +1,5 @@
-export type ProfileState = object;
+import type {ProfileDetails} from '../../Models/ProfileForm';
 
-export const INITIAL_PROFILE_STATE: ProfileState = {};
+export type ProfileState = {details: ProfileDetails | null; hasLoadFailed: boolean};
+
+export const INITIAL_PROFILE_STATE: ProfileState = {details: null, hasLoadFailed: false};
