@@ -109,13 +109,13 @@ function* runConnection(services: Services, probe: ProbeDetails): Saga<number> {
       const event = yield* take(events);
       if ('error' in event) {
         crashReporter.recordError('bluetooth', event.error);
+        yield* cancel(staleTask);
         return readingCount;
       }
       yield* put(ProbeActions.readingReceived(event.reading));
     }
   } finally {
     events.close();
-    yield* cancel(staleTask);
   }
 }
 
