@@ -1,0 +1,102 @@
+import compact from 'lodash/compact';
+import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
+
+import {i18n} from '../Localization';
+import {
+  createFormatter,
+  formatRunTimes,
+  formatTime,
+  formatTimeWithSeconds,
+} from '../Localization/Formatter';
+import type {Language, RunHeader} from '../Models/Records';
+import type {HistoryEntry} from '../Models/TapStatus';
+import type {ReportData} from './ReportData';
+import {formatUtcOffset, getEntryTime, getPhoneTime, getYear} from './SiteTime';
+
+export type ReportTexts = ReturnType<typeof createReportTexts>;
+
+/** The wording that depends on the report as a whole, such as whether times need their offset. */
+export function createReportTexts({taps, runs}: ReportData, language: Language) {
+  const t = i18n.getFixedT(language);
+  const {formatDate, formatDayAndMonth, formatDecimal, formatRunOutcome} =
+    createFormatter(language);
+
+  const entries = taps.flatMap(tap => tap.history);
+  const times = sortBy(
+    entries.map(entry => getEntryTime(entry, runs)),
+    time => time.timestamp,
+  );
+  const [firstTime, lastTime] = [times[0], times.at(-1)];
+  const spansYears = firstTime && lastTime && getYear(firstTime) !== getYear(lastTime);
+  const formatDay = spansYears ? formatDate : formatDayAndMonth;
+  const offsetNames = uniq(times.map(time => time.utcOffsetMinutes)).map(formatUtcOffset);
+  const technicianNames = compact(uniq(runs.map(run => run.technicianName)));
+  const hasSeveralProbes = uniq(runs.map(getProbeLabel)).length > 1;
+
+  function formatDateRange(): string {
+    if (!firstTime || !lastTime) {
+      return t('reportDocument.notStarted');
+    }
+    const lastDate = formatDate(lastTime.timestamp, lastTime.utcOffsetMinutes);
+    return formatDate(firstTime.timestamp, firstTime.utcOffsetMinutes) === lastDate
+      ? lastDate
+      : `${formatDay(firstTime.timestamp, firstTime.utcOffsetMinutes)} – ${lastDate}`;
+  }
+
+  function formatTimeZoneNote(): string {
+    const count = offsetNames.length;
+    return count === 0 ? '' : t('reportDocument.timeZone', {count, names: offsetNames.join(', ')});
+  }
+
+  /** `11 Jan, 10:39:02 – 10:42:02`, with the UTC offset when the report has several. */
+  function formatEntryTime(entry: HistoryEntry): string {
+    const {timestamp, utcOffsetMinutes} = getEntryTime(entry, runs);
+    const timeText =
+      entry.kind === 'run'
+        ? formatRunTimes(entry.record)
+        : formatTimeWithSeconds(timestamp, utcOffsetMinutes);
+    const offsetText = offsetNames.length > 1 ? ` (${formatUtcOffset(utcOffsetMinutes)})` : '';
+    return `${formatDay(timestamp, utcOffsetMinutes)}, ${timeText}${offsetText}`;
+  }
+
+  function formatCreationTime(createdAt: number): string {
+    const offsetName = formatUtcOffset(getPhoneTime(createdAt).utcOffsetMinutes);
+    return `${formatDate(createdAt)}, ${formatTime(createdAt)} (${offsetName})`;
+  }
+
+  /** Why the run did not pass; empty when it did. */
+  function formatRunReason(run: RunHeader): string {
+    if (run.result === 'passed') {
+      return '';
+    }
+    const outcome = formatRunOutcome(run);
+    return run.failReason === 'belowThreshold' ? t('reportDocument.fellTo', {outcome}) : outcome;
+  }
+
+  /** The run's technician and probe, each only when the report has several. */
+  function formatRunOrigin(run: RunHeader): string {
+    return compact([
+      technicianNames.length > 1 && run.technicianName,
+      hasSeveralProbes && getProbeLabel(run),
+    ]).join(' · ');
+  }
+
+  return {
+    t,
+    technicianNames,
+    formatDecimal,
+    formatDateRange,
+    formatTimeZoneNote,
+    formatEntryTime,
+    formatCreationTime,
+    formatRunReason,
+    formatRunOrigin,
+  };
+}
+
+/** The probe's name, with its serial number unless the name holds it. */
+export function getProbeLabel({probeName, probeSerial, deviceId}: RunHeader): string {
+  const serialText = probeName.includes(probeSerial) ? '' : `S/N ${probeSerial}`;
+  return compact([probeName, serialText]).join(', ') || deviceId;
+}
