@@ -1,0 +1,55 @@
+import chunk from 'lodash/chunk';
+
+import type {Report, Run, RunReadings} from '../Models/Records';
+import type {ReportRecords} from '../Models/ReportOverview';
+import {decodeRows} from './Columns';
+import {loadProjectContents} from './ProjectContentsRepository';
+import {OF_PROJECT_TAPS, selectRecord, selectRecords} from './SelectRecords';
+import type {UserDatabase} from './UserDatabase';
+
+const RUNS_PER_QUERY = 200;
+
+export type ReportSnapshot = ReportRecords & {
+  /** Newest first. */
+  reports: Report[];
+  isPullIncomplete: boolean;
+};
+
+/**
+ * One consistent read: all queries are queued in the same tick, so no write falls between them.
+ * Null when the project is absent or deleted.
+ */
+export async function loadReportSnapshot(
+  database: UserDatabase,
+  projectId: string,
+  userId: string,
+): Promise<ReportSnapshot | null> {
+  const [contents, photos, profile, reports, incompletePulls] = await Promise.all([
+    loadProjectContents(database, projectId),
+    selectRecords(database, 'photo', OF_PROJECT_TAPS, [projectId]),
+    selectRecord(database, 'profile', userId),
+    selectRecords(database, 'report', 'projectId = ? ORDER BY createdAt DESC, id', [projectId]),
+    database.sql.query('SELECT 1 FROM syncState WHERE isPullIncomplete = 1'),
+  ]);
+  const isPullIncomplete = incompletePulls.length > 0;
+  return contents && {...contents, photos, profile, reports, isPullIncomplete};
+}
+
+/** Agrees with an earlier snapshot: a finished run never changes, and deleted runs are included. */
+export async function loadReadings(
+  database: UserDatabase,
+  runIds: string[],
+): Promise<Map<string, RunReadings>> {
+  const readingsByRunId = new Map<string, RunReadings>();
+  for (const ids of chunk(runIds, RUNS_PER_QUERY)) {
+    const placeholders = ids.map(() => '?').join(', ');
+    const rows = await database.sql.query(
+      `SELECT id, readingTimesMs, readingTempsC FROM run WHERE id IN (${placeholders})`,
+      ids,
+    );
+    for (const {id, ...readings} of decodeRows<Pick<Run, 'id'> & RunReadings>('run', rows)) {
+      readingsByRunId.set(id, readings);
+    }
+  }
+  return readingsByRunId;
+}
