@@ -12,11 +12,15 @@ export function createLiveChannel(apiUrl: string): LiveChannel {
     connect(token, listener) {
       const socket = new WebSocket(`${apiUrl.replace(/^http/, 'ws')}/sync/live`);
       socket.onopen = () => socket.send(JSON.stringify({token}));
-      socket.onmessage = message => {
-        listener((JSON.parse(String(message.data)) as {type: LiveEvent}).type);
+      // Messages carry no data: the first one means ready, and each later one a change.
+      socket.onmessage = () => {
+        socket.onmessage = () => listener('changed');
+        listener('ready');
       };
       socket.onclose = () => listener('closed');
       return () => {
+        socket.onopen = null;
+        socket.onmessage = null;
         socket.onclose = null;
         socket.close();
       };

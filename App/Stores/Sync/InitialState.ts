@@ -1,12 +1,32 @@
+import type {FailuresByKey} from '../../Models/SyncRecords';
+import type {SyncError, SyncStatus} from '../../Models/SyncStatus';
+
 export type SyncState = {
-  waitingCount: number;
-  isPullIncomplete: boolean;
-  /** The only persisted key. */
-  queueByUserId: Record<string, object>;
+  status: SyncStatus;
+  isStatusLoaded: boolean;
+  isSyncing: boolean;
+  /** Of the last finished attempt. */
+  error: SyncError | null;
+  /** Items that came from the server since the last successful attempt. */
+  receivedCount: number;
+  /** The only persisted key. It outlives a sign-out, like the unsynced records themselves. */
+  queueByUserId: Record<string, FailuresByKey>;
 };
 
 export const INITIAL_SYNC_STATE: SyncState = {
-  waitingCount: 0,
-  isPullIncomplete: false,
+  status: {
+    waitingCount: 0,
+    downloadCount: 0,
+    isPullIncomplete: false,
+    clockOffsetMs: 0,
+    lastSyncAt: null,
+    loadedAt: 0,
+    failedItems: [],
+    hiddenTaps: [],
+  },
+  isStatusLoaded: false,
+  isSyncing: false,
+  error: null,
+  receivedCount: 0,
   queueByUserId: {},
 };
