@@ -1,0 +1,180 @@
+import fc from 'fast-check';
+
+import {selectRecords} from '../../../App/Database/SelectRecords';
+import {ENTITIES, getSyncedColumns} from '../../../App/Database/SyncedRows';
+import {createDelete, createInsert, createUpdate} from '../../../App/Models/RecordChange';
+import type {Run, Tap} from '../../../App/Models/Records';
+import {SyncActions} from '../../../App/Stores/Sync/Actions';
+import {MAX_BACKOFF_MS} from '../../../App/Sync/Backoff';
+import {forwardRequest, type Interceptor} from '../../support/Fakes/FakeNetwork';
+import {SyncDevice, waitForSync} from '../../support/SyncDevice';
+import {
+  addPhoto,
+  buildRun,
+  buildSkip,
+  startSyncedDevices,
+  installFakeTimers,
+} from '../../support/SyncScenarios';
+
+// Without jitter in the backoff, the seed alone decides a scenario.
+jest.mock('lodash/random', () => (_lower: number, upper: number) => upper);
+
+const SEED = 70;
+const SCENARIO_COUNT = 25;
+const MINUTE_MS = 60_000;
+const CLOCK_ERRORS_MS = [0, 4, -4, 6, 1440, -1440, 525_600].map(minutes => minutes * MINUTE_MS);
+
+const ACTIONS = [
+  'rename',
+  'addTap',
+  'deleteTap',
+  'pass',
+  'fail',
+  'skip',
+  'addPhoto',
+  'restore',
+  'setClock',
+  'toggleNetwork',
+  'restart',
+] as const;
+
+const stepArbitrary = fc.record({
+  deviceIndex: fc.nat(2),
+  action: fc.constantFrom(...ACTIONS),
+  choice: fc.nat(1000),
+  pauseMs: fc.constantFrom(0, 1, 300, 1100, 5000),
+});
+
+const faultArbitrary = fc.record({
+  kind: fc.constantFrom('none', 'none', 'dropRequest', 'loseResponse', 'serverError'),
+  latencyMs: fc.constantFrom(0, 200, 2000, 20_000),
+});
+
+type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+type Fault = typeof faultArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+
+/** What the users did, to compare with what the devices hold in the end. */
+type Ledger = {runs: Run[]; deletedRunIds: Set<string>};
+
+function createFaultyLink(faults: Fault[]): Interceptor {
+  let requestCount = 0;
+  return async (_request, forward) => {
+    const {kind, latencyMs} = faults[requestCount++ % faults.length] as Fault;
+    const wait = () => new Promise(resolve => setTimeout(resolve, latencyMs));
+    await wait();
+    if (kind === 'dropRequest' || kind === 'serverError') {
+      return kind === 'dropRequest' ? null : {status: 503, body: {}};
+    }
+    const response = await forward();
+    await wait();
+    return kind === 'loseResponse' ? null : response;
+  };
+}
+
+async function applyStep(device: SyncDevice, {action, choice}: Step, ledger: Ledger) {
+  const {phone} = device.services;
+  const hiddenTap = device.status.hiddenTaps[0];
+  const taps = await selectRecords(device.database, 'tap', '1 ORDER BY sortIndex, label');
+  const tap = taps[choice % taps.length];
+  if (action === 'restart') {
+    await device.restart();
+  } else if (action === 'toggleNetwork') {
+    phone.setOnline(!phone.isOnline);
+  } else if (action === 'setClock') {
+    device.clockErrorMs = CLOCK_ERRORS_MS[choice % CLOCK_ERRORS_MS.length] as number;
+  } else if (action === 'restore' && hiddenTap) {
+    device.store.dispatch(SyncActions.restoreTap(hiddenTap, () => undefined));
+  } else if (tap) {
+    await editTap(device, tap, {action, choice}, ledger);
+  }
+}
+
+async function editTap(
+  device: SyncDevice,
+  tap: Tap,
+  {action, choice}: Pick<Step, 'action' | 'choice'>,
+  ledger: Ledger,
+) {
+  if (action === 'rename') {
+    await device.write(createUpdate('tap', tap.id, {label: `Tap ${choice}`}));
+  } else if (action === 'addTap') {
+    await device.write(createInsert('tap', {...tap, id: crypto.randomUUID(), sortIndex: choice}));
+  } else if (action === 'deleteTap') {
+    const runs = await selectRecords(device.database, 'run', 'tapId = ?', [tap.id]);
+    runs.forEach(run => ledger.deletedRunIds.add(run.id));
+    await device.write(
+      createDelete('tap', tap.id),
+      ...runs.map(run => createDelete('run', run.id)),
+    );
+  } else if (action === 'pass' || action === 'fail') {
+    const run = buildRun(tap.id, action === 'pass' ? 'passed' : 'failed');
+    ledger.runs.push(run);
+    await device.write(createInsert('run', run));
+  } else if (action === 'skip') {
+    await device.write(createInsert('skip', buildSkip(tap.id)));
+  } else if (action === 'addPhoto') {
+    await addPhoto(device, tap.id, `photo ${choice}`);
+  }
+}
+
+async function runScenario(steps: Step[], faults: Fault[]) {
+  jest.clearAllTimers();
+  const {server, site, office} = await startSyncedDevices({tapCount: 3});
+  const devices = [site, office, await SyncDevice.start(server)];
+  const ledger: Ledger = {runs: [], deletedRunIds: new Set()};
+  const faultyLink = createFaultyLink(faults);
+  devices.forEach(device => (device.network.intercept = faultyLink));
+
+  for (const step of steps) {
+    await applyStep(devices[step.deviceIndex] as SyncDevice, step, ledger);
+    await waitForSync(step.pauseMs);
+  }
+
+  // The network recovers. Nobody presses "Sync now".
+  for (const {network, services} of devices) {
+    network.intercept = forwardRequest;
+    if (!services.phone.isOnline) {
+      services.phone.setOnline(true);
+    }
+  }
+  await waitForSync(3 * MAX_BACKOFF_MS);
+  return {devices, ledger};
+}
+
+function loadAllRows({database}: SyncDevice) {
+  return Promise.all(
+    ENTITIES.map(entity =>
+      database.sql.query(`SELECT ${getSyncedColumns(entity).join()} FROM ${entity} ORDER BY id`),
+    ),
+  );
+}
+
+async function expectRunIsKept(device: SyncDevice, run: Run) {
+  const isTapVisible = (await device.loadRecord('tap', run.tapId)) !== null;
+  const isListedAsHidden = device.status.hiddenTaps.some(({tapId}) => tapId === run.tapId);
+  expect(await device.loadRecord('run', run.id)).toEqual(run);
+  expect(isTapVisible || isListedAsHidden).toBe(true);
+}
+
+installFakeTimers();
+
+it('converges on three devices and loses no finished run, whatever the network does', async () => {
+  const property = fc.asyncProperty(
+    fc.array(stepArbitrary, {minLength: 20, maxLength: 60, size: 'max'}),
+    fc.array(faultArbitrary, {minLength: 1, maxLength: 30}),
+    async (steps, faults) => {
+      const {devices, ledger} = await runScenario(steps, faults);
+
+      const expectedRows = await loadAllRows(devices[0] as SyncDevice);
+      for (const device of devices) {
+        expect(await loadAllRows(device)).toEqual(expectedRows);
+        expect(device.status).toMatchObject({waitingCount: 0, downloadCount: 0, failedItems: []});
+        for (const run of ledger.runs.filter(({id}) => !ledger.deletedRunIds.has(id))) {
+          await expectRunIsKept(device, run);
+        }
+      }
+    },
+  );
+
+  await fc.assert(property, {seed: SEED, numRuns: SCENARIO_COUNT});
+}, 300_000);
