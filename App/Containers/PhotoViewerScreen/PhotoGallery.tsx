@@ -29,6 +29,7 @@ export function PhotoGallery({projectId, photos, initialPhotoId}: Props) {
   const isArchived = useAppSelector(selectIsArchived);
   const [deletePhoto] = useRequest(TapActions.deletePhoto);
   const {width} = useWindowDimensions();
+  const [height, setHeight] = useState(0);
   const listRef = useRef<FlatList<TapPhoto>>(null);
   const [pageIndex, setPageIndex] = useState(photos.findIndex(({id}) => id === initialPhotoId));
   // A deletion, here or by sync, can leave pageIndex past the end.
@@ -77,6 +78,7 @@ export function PhotoGallery({projectId, photos, initialPhotoId}: Props) {
       <FlatList
         ref={listRef}
         data={photos}
+        style={CommonStyles.fill}
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}
@@ -89,11 +91,12 @@ export function PhotoGallery({projectId, photos, initialPhotoId}: Props) {
           length: width,
           offset: width * itemIndex,
         })}
+        onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}
         onScroll={({nativeEvent}) => setPageIndex(Math.round(nativeEvent.contentOffset.x / width))}
         // Keeps the shown page equal to `index` after a rotation or a deletion.
         onContentSizeChange={() => showPage(index)}
         renderItem={({item}) => (
-          <View style={[styles.page, {width}]}>
+          <View style={{width, height}}>
             <PhotoImage uri={item.uri} isFullScreen />
           </View>
         )}

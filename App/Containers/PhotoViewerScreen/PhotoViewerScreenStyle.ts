@@ -4,6 +4,5 @@ import {Colors, CommonStyles, Spacing} from '../../Theme';
 
 export const styles = StyleSheet.create({
   screen: {flex: 1, backgroundColor: Colors.mediaBackground},
-  page: {flexGrow: 1},
   controls: {...CommonStyles.cappedWidth, ...CommonStyles.row, padding: Spacing.md},
 });

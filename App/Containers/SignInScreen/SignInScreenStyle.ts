@@ -15,5 +15,6 @@ export const styles = StyleSheet.create({
     gap: Spacing.md,
   },
   submit: {marginTop: Spacing.xs},
-  alternative: {marginTop: 'auto'},
+  // Moves the last button down, with a limit that keeps it near the form on a tablet.
+  alternative: {flexGrow: 1, maxHeight: 280, justifyContent: 'flex-end'},
 });

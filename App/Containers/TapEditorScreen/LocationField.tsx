@@ -30,10 +30,10 @@ export function LocationField({control, isReadOnly, onChange}: Props) {
 
   return (
     <View style={styles.field}>
-      <AppText variant="bodyStrong" color={Colors.textMuted} aria-hidden>
+      <AppText variant="bodyStrong" color={Colors.textMuted} aria-hidden={!isReadOnly}>
         {t('tapEditor.location')}
       </AppText>
-      <View style={[styles.locationBox, isReadOnly && styles.readOnlyBox]}>
+      <View style={[styles.box, isReadOnly && styles.readOnlyBox]}>
         <ListRow
           aria-label={`${t('tapEditor.location')}: ${path}`}
           icon={node ? LOCATION_ICONS[node.location.kind] : 'map-marker-question-outline'}

@@ -47,6 +47,11 @@ export function LocationPicker({selectedId, onSelect, onClose}: Props) {
                 autoCapitalize="none"
                 autoCorrect={false}
                 returnKeyType="search"
+                accessory={
+                  <View style={styles.searchIcon}>
+                    <Icon name="magnify" color={Colors.textMuted} />
+                  </View>
+                }
               />
             </View>
             <FlatList

@@ -6,7 +6,7 @@ export const styles = StyleSheet.create({
   field: {gap: Spacing.xs},
   // Two chips per row, at equal width.
   typeChip: {flexGrow: 1, flexBasis: '40%'},
-  locationBox: {
+  box: {
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: Colors.inputBorder,
@@ -16,5 +16,6 @@ export const styles = StyleSheet.create({
   readOnlyBox: {backgroundColor: Colors.pendingSurface, borderColor: Colors.border},
   sectionHeading: {...CommonStyles.row, justifyContent: 'space-between', marginTop: Spacing.sm},
   pickerSearch: {...CommonStyles.cappedWidth, padding: Spacing.lg},
+  searchIcon: {paddingRight: Spacing.md},
   pickerList: {...CommonStyles.cappedWidth, flexGrow: 1, backgroundColor: Colors.surface},
 });

@@ -1,20 +1,15 @@
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
-import {AppText} from '../../Components/AppText';
 import {Callout} from '../../Components/Callout';
-import {Chip} from '../../Components/Chip';
 import {FormField} from '../../Components/FormField';
-import {TAP_ICONS} from '../../Components/Icon';
 import {findNode} from '../../Models/LocationTree';
-import {TAP_TYPES, type TapType} from '../../Models/Records';
+import type {TapType} from '../../Models/Records';
 import {getDefaultLabel} from '../../Models/TapForm';
 import {useAppSelector} from '../../Stores/Hooks';
 import {selectIsArchived, selectLocationTree} from '../../Stores/OpenProject/Selectors';
-import {Colors, CommonStyles} from '../../Theme';
 import {LocationField} from './LocationField';
-import {styles} from './TapEditorScreenStyle';
+import {TypeField} from './TypeField';
 import type {TapForm} from './useTapForm';
 
 /** `tapId` is absent for a tap that is not stored yet. */
@@ -46,24 +41,11 @@ export function TapFields({form, tapId}: {form: TapForm; tapId?: string}) {
       {isArchived && (
         <Callout tone="neutral" icon="archive-outline" message={t('errors.archived')} />
       )}
-      <View style={styles.field}>
-        <AppText variant="bodyStrong" color={Colors.textMuted} aria-hidden>
-          {t('tapEditor.type')}
-        </AppText>
-        <View role="radiogroup" aria-label={t('tapEditor.type')} style={CommonStyles.wrappingRow}>
-          {(isArchived ? [selectedType] : TAP_TYPES).map(type => (
-            <View key={type} style={styles.typeChip}>
-              <Chip
-                label={t(`tapType.${type}`)}
-                icon={TAP_ICONS[type]}
-                isSelected={type === selectedType}
-                isDisabled={isArchived}
-                onPress={() => changeValues({type})}
-              />
-            </View>
-          ))}
-        </View>
-      </View>
+      <TypeField
+        selectedType={selectedType}
+        isReadOnly={isArchived}
+        onChange={type => changeValues({type})}
+      />
       <FormField
         control={control}
         name="label"

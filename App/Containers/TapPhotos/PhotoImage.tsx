@@ -46,5 +46,11 @@ export function PhotoImage({uri, isFullScreen = false}: Props) {
 }
 
 const styles = StyleSheet.create({
-  placeholder: {flex: 1, alignItems: 'center', justifyContent: 'center', gap: Spacing.xs},
+  placeholder: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: Spacing.xs,
+    padding: Spacing.xs,
+  },
 });
