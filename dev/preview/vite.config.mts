@@ -21,7 +21,11 @@ export default defineConfig(({command}) => ({
     'import.meta.env.VITE_API_URL': JSON.stringify(`http://127.0.0.1:${API_PORT}`),
   },
   resolve: {alias: {'react-native': 'react-native-web'}, extensions},
-  optimizeDeps: {rolldownOptions: {resolve: {extensions}, moduleTypes}},
+  optimizeDeps: {
+    // react-native-dropdownalert has a `.tsx` entry that calls `require`, so it needs bundling too.
+    extensions: ['.tsx'],
+    rolldownOptions: {resolve: {extensions}, moduleTypes},
+  },
   server: {port: PREVIEW_PORT, strictPort: true},
   preview: {port: PREVIEW_PORT, strictPort: true},
   build: {
