@@ -7,7 +7,7 @@ import {getPhotoPath} from '../../App/Models/MediaPaths';
 import {createInsert} from '../../App/Models/RecordChange';
 import type {Profile} from '../../App/Models/Records';
 import {DAMAGED_IMAGE} from '../support/Fakes/FakeMedia';
-import {advanceTime, press, typeText} from '../support/Interactions';
+import {press, typeText} from '../support/Interactions';
 import {settingsPage} from '../support/Pages/SettingsPage';
 import {stubAuthRoutes} from '../support/Pages/SignInPage';
 import {createTestDevice, startApp} from '../support/TestApp';
@@ -141,7 +141,6 @@ describe('signing out', () => {
 
   it('says that unsynced items stay on the phone', async () => {
     await openSettings({...STORED_PROFILE, logoKey: null, logoUri: null});
-    await advanceTime(5000);
 
     await press('Sign out');
 

@@ -5,6 +5,7 @@ import {createInsert, createUpdate} from '../../App/Models/RecordChange';
 import {DAMAGED_IMAGE} from '../support/Fakes/FakeMedia';
 import {advanceTime, press, typeText} from '../support/Interactions';
 import {applyPulledChanges, openTapEditor, tapEditorPage} from '../support/Pages/TapEditorPage';
+import {passTap, startOnChecklist} from '../support/Pages/WizardPage';
 import {startApp, TEST_NOW_MS, type TestApp} from '../support/TestApp';
 import {TEST_SESSION} from '../support/TestSession';
 
@@ -158,6 +159,29 @@ describe('the library', () => {
 
     expect(await loadPhotos()).toHaveLength(10);
     expect(screen.getByText(/holds up to 10 photos/)).toBeOnTheScreen();
+  });
+});
+
+describe("the wizard's result", () => {
+  it('takes a photo and returns to the result', async () => {
+    await passTap(await startOnChecklist());
+
+    await tapEditorPage.takePhoto();
+
+    expect(screen.getByRole('button', {name: 'Photo 1 of 1'})).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Next tap'})).toBeOnTheScreen();
+  });
+
+  it('explains the limit instead of opening the camera for an eleventh photo', async () => {
+    const app = await startOnChecklist();
+    await passTap(app);
+    await press('Photo');
+    await tapEditorPage.pickPhotos(app, createContents(10), 'Choose from library');
+
+    await press('Photo');
+
+    expect(app.store.getState().notice.latest?.messageKey).toBe('photos.limitReached');
+    expect(app.navigationRef.getCurrentRoute()?.name).toBe('RunWizard');
   });
 });
 

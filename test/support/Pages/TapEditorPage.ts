@@ -53,9 +53,9 @@ export const tapEditorPage = {
   },
 
   /** Picks one file for each of `contents`. */
-  async pickPhotos({services}: TestApp, contents: string[]) {
+  async pickPhotos({services}: TestApp, contents: string[], buttonLabel = 'Library') {
     const uris = contents.map(content => services.fileStore.createTemporaryFile(content));
     services.photoSource.nextPick = {status: 'picked', uris};
-    await press('Library');
+    await press(buttonLabel);
   },
 };
