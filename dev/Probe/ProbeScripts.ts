@@ -41,7 +41,7 @@ export const PROBE_SCRIPTS = {
   },
   silence: {
     label: '6 s of silence at 90 s',
-    expectedResult: 'Fails after 1:30 with a lost signal.',
+    expectedResult: 'Fails halfway with a lost signal.',
     getStep: second => (isInFault(second, SILENCE_DURATION_S) ? 'silence' : getSpecTempC(second)),
   },
   slowCrossing: {

@@ -6,6 +6,7 @@ import {ProbeActions} from '../../App/Stores/Probe/Actions';
 import {encodeThermometerPayload} from '../support/Fakes/FakePeripherals';
 import {advanceTime} from '../support/Interactions';
 import {pressProbe} from '../support/Pages/ProbePage';
+import {loadRuns, startMeasuring} from '../support/Pages/WizardPage';
 import {createTestDevice, startApp, type TestApp} from '../support/TestApp';
 import {
   BleErrorCode,
@@ -14,9 +15,13 @@ import {
   setPermissionStatus,
   State,
 } from '../support/TestBluetooth';
+import {seedProject} from '../support/TestDatabase';
 import type {TestServices} from '../support/TestServices';
 
 const FAHRENHEIT_FLAG = 1;
+const NAN_PAYLOAD = [0, 0xff, 0xff, 0x7f, 0];
+
+type BluetoothApp = Awaited<ReturnType<typeof startBluetoothApp>>;
 
 /** The whole app on the real Bluetooth adapter. */
 async function startBluetoothApp() {
@@ -36,7 +41,7 @@ async function startConnectedApp() {
   return app;
 }
 
-async function loseLink({manager}: Awaited<ReturnType<typeof startBluetoothApp>>) {
+async function loseLink({manager}: BluetoothApp) {
   act(() => manager.loseLink());
   await advanceTime(0);
 }
@@ -183,5 +188,53 @@ describe('connection', () => {
     await advanceTime(RECONNECT_DELAY_MS - 1);
 
     expect(app.manager.connectCount).toBe(2);
+  });
+});
+
+describe('during a run', () => {
+  async function startWaiting() {
+    const app = await startConnectedApp();
+    const {project} = await seedProject(app.database);
+    await app.navigateTo('RunWizard', {projectId: project.id});
+    await startMeasuring();
+    return app;
+  }
+
+  async function streamPayload({manager}: BluetoothApp, payload: number[], count: number) {
+    await act(async () => {
+      for (let index = 0; index < count; index += 1) {
+        await jest.advanceTimersByTimeAsync(1000);
+        manager.notify(payload);
+      }
+    });
+    await advanceTime(0);
+  }
+
+  it('fails once when the link is lost at 90 s', async () => {
+    const app = await startWaiting();
+    await streamPayload(app, encodeThermometerPayload(72), 91);
+
+    await loseLink(app);
+    await advanceTime(10_000);
+
+    expect(await loadRuns(app)).toMatchObject([{result: 'failed', failReason: 'signalLost'}]);
+    expect(app.services.phone.playedSignals).toEqual(['start', 'fail']);
+  });
+
+  it('never starts logging on the error value of an unplugged sensor', async () => {
+    const app = await startWaiting();
+
+    await streamPayload(app, NAN_PAYLOAD, 10);
+
+    expect(await loadRuns(app)).toMatchObject([{result: 'running', logStartAt: null}]);
+  });
+
+  it('fails with signalLost when the sensor is unplugged while logging', async () => {
+    const app = await startWaiting();
+    await streamPayload(app, encodeThermometerPayload(72), 3);
+
+    await streamPayload(app, NAN_PAYLOAD, 6);
+
+    expect(await loadRuns(app)).toMatchObject([{result: 'failed', failReason: 'signalLost'}]);
   });
 });

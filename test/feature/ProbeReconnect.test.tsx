@@ -6,6 +6,7 @@ import {selectLastProbe} from '../../App/Stores/Settings/Selectors';
 import {SIMULATED_PROBE} from '../../dev/Probe/ScriptedProbeClient';
 import {advanceTime, press} from '../support/Interactions';
 import {connectProbe, pressProbe, streamReadings} from '../support/Pages/ProbePage';
+import {settingsPage} from '../support/Pages/SettingsPage';
 import {createTestDevice, startApp, type TestApp} from '../support/TestApp';
 
 async function startConnectedApp() {
@@ -129,5 +130,15 @@ it('forgets the probe on Disconnect', async () => {
   await advanceTime(2 * RECONNECT_DELAY_MS);
 
   expect(selectLastProbe(app.store.getState())).toBeNull();
+  expect(app.services.probeClient.connectedProbeId).toBeNull();
+});
+
+it('releases the probe on sign-out', async () => {
+  const app = await startConnectedApp();
+  await app.navigateTo('Settings');
+
+  await settingsPage.signOut();
+  await advanceTime(2 * RECONNECT_DELAY_MS);
+
   expect(app.services.probeClient.connectedProbeId).toBeNull();
 });

@@ -54,6 +54,7 @@ test('connecting', async ({page, t}) => {
 
   await configureProbe(page, {isConnectFailing: true});
   await page.evaluate(() => window.preview.probeSimulation.probeClient.dropConnection());
+  await expect(page.getByText(t('device.reconnectingHint'))).toBeVisible();
   await captureScreen(page, 'device-reconnecting');
 });
 
@@ -85,7 +86,19 @@ test('searching without a result', async ({page, t}) => {
 
   await configureProbe(page, {isLocationOff: true});
   await getButton(page, t('device.searchAgain')).click();
+  await expect(page.getByText(t('device.scan.locationOff.title'))).toBeVisible();
   await captureScreen(page, 'device-location-off');
+});
+
+test('the chip in the Projects header', async ({page, t}) => {
+  await navigateTo(page, 'Device');
+  await getButton(page, PROBE_ROW_PATTERN).click();
+  await getButton(page, t('common.back')).click();
+  await emitReading(page, 71.8);
+  await captureScreen(page, 'device-chip-connected');
+
+  await page.evaluate(() => window.preview.probeSimulation.probeClient.setStatus('poweredOff'));
+  await captureScreen(page, 'device-chip-powered-off');
 });
 
 test('Bluetooth unavailable', async ({page}) => {

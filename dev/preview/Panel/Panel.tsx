@@ -29,7 +29,7 @@ export function Panel({preview}: {preview: Preview}) {
     <>
       <header>
         <h1>Tap70 preview</h1>
-        <p>The phone app, with a simulated probe. This panel is not part of it.</p>
+        <p>This panel simulates the probe and the phone around the app.</p>
       </header>
 
       <section>

@@ -23,7 +23,9 @@ body {
   background: #d5dde0;
   color: var(--text);
   font:
-    14px/20px system-ui,
+    14px/20px -apple-system,
+    'Segoe UI',
+    Roboto,
     sans-serif;
 }
 
@@ -56,7 +58,7 @@ body:has([name='background']:checked) .phone::after {
 #panel {
   display: grid;
   gap: 12px;
-  width: 460px;
+  width: 480px;
   max-width: 100%;
 }
 
@@ -157,7 +159,7 @@ fieldset {
 
 .switches {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(190px, auto));
+  grid-template-columns: repeat(auto-fill, minmax(210px, 1fr));
   gap: 12px 8px;
 
   label {
