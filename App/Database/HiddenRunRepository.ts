@@ -14,6 +14,7 @@ export type ProjectChanges = {projectId: string; changes: RecordChange[]};
 /** Newest run first. A run whose tap or project has not arrived yet is not hidden. */
 export async function loadHiddenTaps({sql}: UserDatabase): Promise<HiddenTap[]> {
   // UNION ends the recursion in a location cycle. MAX() picks the row of the bare run columns.
+  // CROSS JOIN fixes the order, so that only the runs of hidden taps are read.
   const rows = await sql.query<HiddenTap>(
     `WITH RECURSIVE hiddenLocation(id) AS (
        SELECT id FROM location WHERE deleted = 1
@@ -24,8 +25,8 @@ export async function loadHiddenTaps({sql}: UserDatabase): Promise<HiddenTap[]> 
        COUNT(*) AS runCount, MAX(run.sortTimestamp) AS latestSortTimestamp,
        run.result AS latestResult, run.startedWaitAt AS latestStartedAt
      FROM tap CROSS JOIN project ON project.id = tap.projectId CROSS JOIN run ON run.tapId = tap.id
-     WHERE (tap.deleted = 1 OR project.deleted = 1 OR tap.locationId IN hiddenLocation)
-       AND ${IS_KEPT_RUN}
+     WHERE ${IS_KEPT_RUN} AND (tap.deleted = 1 OR tap.locationId IN hiddenLocation
+       OR tap.projectId IN (SELECT id FROM project WHERE deleted = 1))
      GROUP BY tap.id ORDER BY latestSortTimestamp DESC`,
   );
   return rows.map(row => ({

@@ -56,7 +56,7 @@ type PhaseInput = {
   isSessionExpired: boolean;
 };
 
-/** An error stays until an attempt succeeds, so that automatic retries do not make it flicker. */
+/** An error outranks `isSyncing`, so that automatic retries do not make it flicker. */
 export function getSyncPhase(input: PhaseInput): SyncPhase {
   const {status, error} = input;
   if (input.isSessionExpired) {

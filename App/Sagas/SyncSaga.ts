@@ -25,7 +25,7 @@ import {watchHiddenRuns, watchSyncStatus} from './SyncStatusSaga';
 import {runSyncWorker} from './SyncWorker';
 import type {UserContext} from './UserContext';
 
-export const WRITE_DEBOUNCE_MS = 1000;
+const WRITE_DEBOUNCE_MS = 1000;
 
 export function* watchSync(context: UserContext): Saga {
   yield* fork(watchSyncStatus, context);

@@ -8,6 +8,7 @@ import {
   type SyncedRecord,
   type SyncFailure,
 } from '../Models/SyncRecords';
+import type {ApiError} from '../Services/ApiClient';
 import {pushRecords, type PushResult} from '../Services/SyncApi';
 import {measureClockOffset} from './ClockOffset';
 import type {SyncContext} from './SyncContext';
@@ -102,7 +103,7 @@ async function sendBatch(context: SyncContext, batch: SyncedRecord[]): Promise<P
       throw error;
     }
     if (batch.length === 1) {
-      return [{id: null, status: 'rejected', message: (error as Error).message}];
+      return [{id: null, status: 'rejected', message: `HTTP ${(error as ApiError).status}`}];
     }
     const middle = Math.ceil(batch.length / 2);
     return [

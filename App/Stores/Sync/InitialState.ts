@@ -5,7 +5,7 @@ export type SyncState = {
   status: SyncStatus;
   isStatusLoaded: boolean;
   isSyncing: boolean;
-  /** Of the last finished attempt. */
+  /** Why the last attempt failed; null again once a batch or page gets through. */
   error: SyncError | null;
   /** Items that came from the server since the last successful attempt. */
   receivedCount: number;

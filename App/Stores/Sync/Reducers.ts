@@ -11,11 +11,11 @@ export const syncReducer = createReducer(INITIAL_SYNC_STATE, builder => {
       state.isSyncing = true;
     })
     .addCase(SyncActions.progressed, (state, {payload}) => {
+      state.error = null;
       state.receivedCount += payload.changedCount;
     })
     .addCase(SyncActions.attemptSucceeded, state => {
       state.isSyncing = false;
-      state.error = null;
       state.receivedCount = 0;
     })
     .addCase(SyncActions.attemptFailed, (state, {payload: error}) => {
