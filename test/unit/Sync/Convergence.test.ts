@@ -25,7 +25,6 @@ const MINUTE_MS = 60_000;
 const CLOCK_ERRORS_MS = [0, 4, -4, 6, 1440, -1440, 525_600].map(minutes => minutes * MINUTE_MS);
 
 const ACTIONS = [
-  'rename',
   'addTap',
   'deleteTap',
   'pass',
@@ -40,14 +39,19 @@ const ACTIONS = [
 
 const stepArbitrary = fc.record({
   deviceIndex: fc.nat(2),
-  action: fc.constantFrom(...ACTIONS),
+  // Frequent renames of few taps make edits collide with each other and with requests.
+  action: fc.oneof(fc.constant('rename' as const), fc.constantFrom(...ACTIONS)),
   choice: fc.nat(1000),
   pauseMs: fc.constantFrom(0, 1, 300, 1100, 5000),
 });
 
 const faultArbitrary = fc.record({
-  kind: fc.constantFrom('none', 'none', 'dropRequest', 'loseResponse', 'serverError'),
-  latencyMs: fc.constantFrom(0, 200, 2000, 20_000),
+  kind: fc.oneof(
+    {weight: 2, arbitrary: fc.constant('none')},
+    {weight: 1, arbitrary: fc.constantFrom('dropRequest', 'loseResponse', 'serverError')},
+  ),
+  // Each way, so that the last one ends in a timeout after the server has answered.
+  latencyMs: fc.constantFrom(0, 200, 1000, 2000, 4000, 10_000),
 });
 
 type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
@@ -119,7 +123,7 @@ async function editTap(
 
 async function runScenario(steps: Step[], faults: Fault[]) {
   jest.clearAllTimers();
-  const {server, site, office} = await startSyncedDevices({tapCount: 3});
+  const {server, site, office} = await startSyncedDevices();
   const devices = [site, office, await SyncDevice.start(server)];
   const ledger: Ledger = {runs: [], deletedRunIds: new Set()};
   const faultyLink = createFaultyLink(faults);
@@ -161,7 +165,7 @@ installFakeTimers();
 it('converges on three devices and loses no finished run, whatever the network does', async () => {
   const property = fc.asyncProperty(
     fc.array(stepArbitrary, {minLength: 20, maxLength: 60, size: 'max'}),
-    fc.array(faultArbitrary, {minLength: 1, maxLength: 30}),
+    fc.array(faultArbitrary, {minLength: 10, maxLength: 30}),
     async (steps, faults) => {
       const {devices, ledger} = await runScenario(steps, faults);
 
