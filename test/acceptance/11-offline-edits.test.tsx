@@ -2,7 +2,7 @@ import {act, screen} from '@testing-library/react-native';
 
 import {advanceTime, press, typeText} from '../support/Interactions';
 import {projectsPage} from '../support/Pages/ProjectsPage';
-import {TEST_PASSWORD, SignInPage} from '../support/Pages/SignInPage';
+import {signInPage, TEST_PASSWORD} from '../support/Pages/SignInPage';
 import {connectToServer, createTestServer, SYNC_DURATION_MS} from '../support/SyncDevice';
 import {createTestDevice, startApp} from '../support/TestApp';
 
@@ -26,7 +26,7 @@ it('shows a project that was created in airplane mode on a second device', async
   connectToServer(secondDevice.services, server);
   secondDevice.services.sessionStore.session = null;
   await startApp(secondDevice);
-  await SignInPage.signIn();
+  await signInPage.signIn();
   await advanceTime(SYNC_DURATION_MS);
   expect(projectsPage.queryCard('Sports hall Nord')).toBeOnTheScreen();
 });
