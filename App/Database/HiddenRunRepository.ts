@@ -1,3 +1,4 @@
+import {REOPENED_PROJECT_FIELDS} from '../Models/ProjectWriteRules';
 import {createDelete, createUpdate, type RecordChange} from '../Models/RecordChange';
 import type {Entity, ProjectStatus} from '../Models/Records';
 import {MAX_CLOCK_SKEW_MS} from '../Models/SyncRecords';
@@ -62,7 +63,8 @@ export async function buildRestoreChanges(
     createUpdate(entity, id, {deleted: false}),
   );
   if (project.deleted || project.status !== 'active') {
-    changes.push(createReactivation(project.id));
+    // The project was completed without the restored runs, so it has to be completed again.
+    changes.push(createUpdate('project', project.id, {...REOPENED_PROJECT_FIELDS, deleted: false}));
   }
   return {projectId: project.id, changes};
 }
@@ -77,18 +79,6 @@ export async function buildDiscardChanges(
     [tapId],
   );
   return {projectId: project.id, changes: runs.map(run => createDelete('run', run.id))};
-}
-
-// The project was completed without the restored runs, so it has to be completed again.
-function createReactivation(projectId: string): RecordChange {
-  return createUpdate('project', projectId, {
-    deleted: false,
-    status: 'active',
-    completedAt: null,
-    heaterReset: null,
-    scaldProtectionRestored: null,
-    hotWaterDrained: null,
-  });
 }
 
 async function loadTapProject({sql}: UserDatabase, tapId: string): Promise<TapProject> {

@@ -1,6 +1,7 @@
 import {
   ArchivedProjectError,
   isAllowedInArchive,
+  REOPENED_PROJECT_FIELDS,
   reopensProject,
 } from '../Models/ProjectWriteRules';
 import {createUpdate, type RecordChange} from '../Models/RecordChange';
@@ -30,24 +31,13 @@ export async function writeRecords(
   }
   const reopening =
     project?.status === 'completed' && changes.some(reopensProject)
-      ? [createReopening(project.id)]
+      ? [createUpdate('project', project.id, REOPENED_PROJECT_FIELDS)]
       : [];
   await database.sql.executeBatch(
     [...reopening, ...changes].map(change =>
       change.type === 'insert' ? buildInsert(change, nowMs) : buildUpdate(change, nowMs),
     ),
   );
-}
-
-// The closing work was answered for the earlier work, so the next completion asks again.
-function createReopening(projectId: string): RecordChange {
-  return createUpdate('project', projectId, {
-    status: 'active',
-    completedAt: null,
-    heaterReset: null,
-    scaldProtectionRestored: null,
-    hotWaterDrained: null,
-  });
 }
 
 function buildInsert({entity, fields}: RecordChange, nowMs: number): SqlStatement {

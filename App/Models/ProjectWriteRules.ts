@@ -29,6 +29,15 @@ export function isAllowedInArchive(changes: RecordChange[]): boolean {
   );
 }
 
+/** The closing work was answered for the earlier work, so the next completion asks again. */
+export const REOPENED_PROJECT_FIELDS = {
+  status: 'active',
+  completedAt: null,
+  heaterReset: null,
+  scaldProtectionRestored: null,
+  hotWaterDrained: null,
+} as const;
+
 /** A change of the structure, a new run or a new skip reopens a completed project. */
 export function reopensProject(change: RecordChange): boolean {
   switch (change.entity) {

@@ -7,6 +7,7 @@ import type {Unsubscribe} from '../Services/Unsubscribe';
 import {NoticeActions} from '../Stores/Notice/Actions';
 import type {Request, RequestOutcome} from '../Stores/Request';
 
+/** Enter a saga that yields in `finally` through `call`: a bare `yield*` loses a cancellation. */
 export type Saga<Value = void> = SagaGenerator<Value>;
 
 /** Answers each request with the worker's value. When the worker throws, shows a notice. */
@@ -36,7 +37,7 @@ export function* showFailure(services: Services, error: unknown): Saga {
   yield* put(NoticeActions.show({tone: 'negative', messageKey: 'errors.requestFailed'}));
 }
 
-/** A channel that loses no event. Closing it unsubscribes. */
+/** A channel that loses no event. Closing it unsubscribes. `take` throws an Error event. */
 export function createSubscriptionChannel<Event extends NonNullable<unknown>>(
   subscribe: (listener: (event: Event) => void) => Unsubscribe,
 ): EventChannel<Event> {

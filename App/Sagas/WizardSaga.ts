@@ -47,7 +47,7 @@ export function* watchWizard(context: UserContext): Saga {
   });
   yield* takeLeading(WizardActions.startAttempt, function* () {
     if (yield* select(selectCanStartAttempt)) {
-      yield* runAttempts(context, saveResult);
+      yield* call(runAttempts, context, saveResult);
     }
   });
   yield* takeEvery(WizardActions.leaveTap, ({payload: tapId}) => leaveTap(tapId));

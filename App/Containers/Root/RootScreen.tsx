@@ -25,8 +25,8 @@ export function RootScreen({navigationRef}: Props) {
       <ErrorBoundary onError={error => dispatch(SessionActions.renderFailed(error))}>
         <SessionContent navigationRef={navigationRef} />
         <InterruptedRunDialog />
+        <NoticeBanner />
       </ErrorBoundary>
-      <NoticeBanner />
     </View>
   );
 }

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import isEmpty from 'lodash/isEmpty';
-import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../Components/Button';
@@ -35,18 +34,9 @@ export function StoredTapEditor({tap}: {tap: Tap}) {
   const deleteTap = useDeleteTap(tap);
   const isArchived = useAppSelector(selectIsArchived);
   const [updateTap, isSaving] = useRequest(TapActions.update);
-  const [isRunRequested, setIsRunRequested] = useState(false);
   const form = useTapForm(getFormValues(tap));
   const {isDirty} = form.formState;
   const allowLeaving = useDiscardGuard(isDirty);
-
-  // An effect, because the save may have reopened the project and `startWizard` must see that.
-  useEffect(() => {
-    if (isRunRequested) {
-      setIsRunRequested(false);
-      void startWizard({projectId, tapId});
-    }
-  }, [isRunRequested, startWizard, projectId, tapId]);
 
   async function saveValues(values: TapFormValues): Promise<boolean> {
     const changedValues = getChangedValues(tap, values);
@@ -73,7 +63,7 @@ export function StoredTapEditor({tap}: {tap: Tap}) {
   const saveAndStartRun = form.handleSubmit(async values => {
     if (await saveValues(values)) {
       form.reset(values, {keepDirtyValues: false});
-      setIsRunRequested(true);
+      await startWizard({projectId, tapId});
     }
   });
 

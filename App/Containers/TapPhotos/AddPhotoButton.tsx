@@ -9,20 +9,14 @@ import type {TapReference} from '../../Stores/Tap/Actions';
 import type {Navigation} from '../Root/Routes';
 import {useTapDetails} from './useTapDetails';
 
-type Props = TapReference & {
-  /** Called on every press, also when the tap takes no more photos. */
-  onPress?: () => void;
-};
-
 /** Opens the Camera screen, which also offers the library. */
-export function AddPhotoButton({projectId, tapId, onPress}: Props) {
+export function AddPhotoButton({projectId, tapId}: TapReference) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation<Navigation>();
   const photoCount = useTapDetails(tapId)?.photos.length ?? 0;
 
   function openCamera() {
-    onPress?.();
     if (getRemainingPhotoCount(photoCount) > 0) {
       navigation.navigate('Camera', {projectId, tapId});
     } else {
