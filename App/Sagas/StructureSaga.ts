@@ -24,9 +24,14 @@ export function* watchStructure(context: UserContext): Saga {
     yield* saveChanges(context, batch.projectId, buildBatchInserts(tree, batch, createId));
   });
 
-  yield* takeRequest(services, StructureActions.renameLocation, ({location, name}) =>
-    saveChanges(context, location.projectId, [createUpdate('location', location.id, {name})]),
-  );
+  yield* takeRequest(services, StructureActions.renameLocation, function* ({location, name}) {
+    // Any write to a location would reopen a completed project.
+    if (name !== location.name) {
+      yield* saveChanges(context, location.projectId, [
+        createUpdate('location', location.id, {name}),
+      ]);
+    }
+  });
 
   yield* takeRequest(services, StructureActions.duplicateLocation, function* ({location, name}) {
     const tree = yield* select(selectLocationTree);

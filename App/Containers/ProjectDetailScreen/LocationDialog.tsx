@@ -1,25 +1,17 @@
 import {useTranslation} from 'react-i18next';
 
-import {ConfirmDialog} from '../../Components/ConfirmDialog';
 import {TextPromptDialog} from '../../Components/TextPromptDialog';
 import {getNextFreeName, renumberName} from '../../Models/LocationNames';
-import {
-  findNode,
-  flattenTree,
-  listTapsInTreeOrder,
-  type LocationNode,
-} from '../../Models/LocationTree';
+import {findNode, flattenTree, type LocationNode} from '../../Models/LocationTree';
 import type {LocationKind, Project} from '../../Models/Records';
 import {listChildLocations} from '../../Models/StructureChanges';
 import {requiredNameSchema} from '../../Models/TextSchemas';
 import {useAppSelector, useRequest} from '../../Stores/Hooks';
-import {
-  selectHistoryByTapId,
-  selectLocationTree,
-  selectProject,
-} from '../../Stores/OpenProject/Selectors';
+import {selectLocationTree} from '../../Stores/OpenProject/Selectors';
 import type {RequestOutcome} from '../../Stores/Request';
 import {StructureActions} from '../../Stores/Structure/Actions';
+import {DeleteLocationDialog} from './DeleteLocationDialog';
+import {useReopenWarning} from './useReopenWarning';
 
 type Addition = {type: 'add'; parentId: string | null; kind: LocationKind};
 export type LocationEdit = Addition | {type: 'rename' | 'duplicate' | 'delete'; locationId: string};
@@ -27,7 +19,11 @@ export type LocationEdit = Addition | {type: 'rename' | 'duplicate' | 'delete'; 
 type Props = {project: Project; edit: LocationEdit; onClose: () => void};
 type NodeProps = {node: LocationNode; onClose: () => void};
 
-const NODE_DIALOGS = {rename: RenameDialog, duplicate: DuplicateDialog, delete: DeleteDialog};
+const NODE_DIALOGS = {
+  rename: RenameDialog,
+  duplicate: DuplicateDialog,
+  delete: DeleteLocationDialog,
+};
 
 /** Renders nothing once the location is gone, which a pull can cause at any time. */
 export function LocationDialog({project, edit, onClose}: Props) {
@@ -102,41 +98,6 @@ function DuplicateDialog({node, onClose}: NodeProps) {
   );
 }
 
-function DeleteDialog({node, onClose}: NodeProps) {
-  const {t} = useTranslation();
-  const [deleteLocation] = useRequest(StructureActions.deleteLocation);
-  const historyByTapId = useAppSelector(selectHistoryByTapId);
-  const taps = listTapsInTreeOrder([node]);
-  const runs = taps
-    .flatMap(({tap}) => historyByTapId.get(tap.id) ?? [])
-    .filter(entry => entry.kind === 'run');
-  const cascadeMessage = t('structure.deleteCascade', {
-    taps: t('structure.tapCount', {count: taps.length}),
-    runs: t('structure.runCount', {count: runs.length}),
-  });
-  const noTapsMessage = t(
-    node.children.length > 0 ? 'structure.deleteWithoutTaps' : 'structure.deleteEmpty',
-  );
-  const {message, confirmLabel} = useReopenWarning(
-    [taps.length > 0 ? cascadeMessage : noTapsMessage],
-    t('common.delete'),
-  );
-  return (
-    <ConfirmDialog
-      title={t('projectActions.deleteTitle', {name: node.location.name})}
-      message={message}
-      confirmLabel={confirmLabel}
-      isDestructive
-      onAnswer={async isConfirmed => {
-        onClose();
-        if (isConfirmed) {
-          await deleteLocation(node.location);
-        }
-      }}
-    />
-  );
-}
-
 type NameDialogProps = {
   title: string;
   paragraphs?: string[];
@@ -166,18 +127,4 @@ function NameDialog({
       onSubmit={async name => (await onSubmit(name)).isOk}
     />
   );
-}
-
-/**
- * In a completed project the dialog itself is the confirmation to reopen, because iOS cannot
- * present one modal while it dismisses another.
- */
-function useReopenWarning(paragraphs: string[], label: string) {
-  const {t} = useTranslation();
-  const isCompleted = useAppSelector(selectProject)?.status === 'completed';
-  const warning = isCompleted ? t('openProject.reopenMessage') : '';
-  return {
-    message: [...paragraphs, warning].filter(Boolean).join('\n\n'),
-    confirmLabel: isCompleted ? t('structure.andReopen', {action: label}) : label,
-  };
 }

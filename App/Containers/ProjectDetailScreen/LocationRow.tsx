@@ -6,12 +6,15 @@ import {AppText} from '../../Components/AppText';
 import {Icon, LOCATION_ICONS} from '../../Components/Icon';
 import {IconButton} from '../../Components/IconButton';
 import {OverflowMenu, type OverflowMenuHandle} from '../../Components/OverflowMenu';
-import type {StatusCounts} from '../../Models/TapStatus';
+import type {LocationKind} from '../../Models/Records';
 import type {LocationRowData} from '../../Models/TreeRows';
 import {Colors, CommonStyles} from '../../Theme';
 import {buildAddMenu, buildLocationMenu} from './TreeMenus';
 import {CHEVRON_SIZE, getIndent, styles} from './TreeRowStyle';
 import type {TreeActions} from './useTreeActions';
+
+// A longer name takes the smaller font, so that a German compound fits a deep row unbroken.
+const MAX_LARGE_NAME_LENGTH = 15;
 
 export type TreeMode = 'edit' | 'reorder' | 'readOnly';
 
@@ -52,12 +55,20 @@ export function LocationRow({row, mode, actions}: Props) {
             color={Colors.textMuted}
           />
         )}
-        <Icon name={LOCATION_ICONS[location.kind]} />
+        <LocationIcon kind={location.kind} hasFailedTap={counts.failed > 0} />
         <View style={styles.content}>
-          <AppText variant="rowStrong" numberOfLines={3} style={styles.name}>
+          <AppText
+            variant={name.length > MAX_LARGE_NAME_LENGTH ? 'bodyStrong' : 'rowStrong'}
+            numberOfLines={3}
+            style={styles.name}
+          >
             {name}
           </AppText>
-          {counts.total > 0 && mode !== 'reorder' && <LocationProgress counts={counts} />}
+          {counts.total > 0 && mode !== 'reorder' && (
+            <AppText
+              color={counts.passed === counts.total ? Colors.passed : Colors.textMuted}
+            >{`${counts.passed}/${counts.total}`}</AppText>
+          )}
         </View>
       </Pressable>
       {mode === 'edit' && (
@@ -86,14 +97,16 @@ export function LocationRow({row, mode, actions}: Props) {
   );
 }
 
-/** The icon points to a failed tap that a collapsed location would otherwise hide. */
-function LocationProgress({counts}: {counts: StatusCounts}) {
+/** The mark points to a failed tap that a collapsed location would otherwise hide. */
+function LocationIcon({kind, hasFailedTap}: {kind: LocationKind; hasFailedTap: boolean}) {
   return (
-    <View style={styles.count}>
-      {counts.failed > 0 && <Icon name="close-circle" size={14} color={Colors.failed} />}
-      <AppText color={counts.passed === counts.total ? Colors.passed : Colors.textMuted}>
-        {`${counts.passed}/${counts.total}`}
-      </AppText>
+    <View>
+      <Icon name={LOCATION_ICONS[kind]} />
+      {hasFailedTap && (
+        <View style={styles.failedMark}>
+          <Icon name="close-circle" size={14} color={Colors.failed} />
+        </View>
+      )}
     </View>
   );
 }

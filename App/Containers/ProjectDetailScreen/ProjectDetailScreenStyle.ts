@@ -8,7 +8,7 @@ export const styles = StyleSheet.create({
   footer: {flexDirection: 'row', gap: Spacing.sm},
   nextStepButton: {gap: Spacing.xs, paddingHorizontal: Spacing.sm},
   wideReportButton: {minWidth: '38%'},
-  summaryCard: {gap: 0, paddingTop: Spacing.xs, paddingBottom: Spacing.xs},
+  summaryCard: {gap: 0, paddingTop: Spacing.xs, paddingBottom: 0},
   summaryHeadline: {
     minHeight: Metrics.touchTarget,
     flexDirection: 'row',
@@ -20,7 +20,7 @@ export const styles = StyleSheet.create({
     paddingVertical: Spacing.sm,
   },
   filters: {
-    minHeight: Spacing.md,
+    minHeight: Spacing.lg,
     flexDirection: 'row',
     flexWrap: 'wrap',
     marginHorizontal: -Spacing.sm,
@@ -31,6 +31,7 @@ export const styles = StyleSheet.create({
     paddingVertical: Spacing.xs,
     borderRadius: Metrics.pillRadius,
   },
+  filterText: {fontWeight: '500'},
   pressedFilter: {opacity: 0.6},
   toolbar: {
     minHeight: Metrics.touchTarget,

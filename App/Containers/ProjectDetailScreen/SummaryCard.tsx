@@ -65,7 +65,11 @@ export function SummaryCard({statusFilter, onFilter}: Props) {
               style={({pressed}) => [styles.filterTarget, pressed && styles.pressedFilter]}
             >
               <View style={[styles.filterPill, isSelected && {backgroundColor: foreground}]}>
-                <AppText variant="bodyStrong" color={isSelected ? Colors.onStrong : foreground}>
+                <AppText
+                  variant="caption"
+                  style={styles.filterText}
+                  color={isSelected ? Colors.onStrong : foreground}
+                >
                   {t(`projectDetail.statusCount.${status}`, {value: counts[status]})}
                 </AppText>
               </View>

@@ -45,5 +45,11 @@ export const styles = StyleSheet.create({
     marginLeft: Spacing.sm,
   },
   name: {maxWidth: '100%'},
-  count: {flexDirection: 'row', alignItems: 'center', gap: 2},
+  failedMark: {
+    position: 'absolute',
+    top: -4,
+    right: -4,
+    borderRadius: Metrics.pillRadius,
+    backgroundColor: Colors.surface,
+  },
 });

@@ -28,6 +28,7 @@ export function ProjectsScreen({navigation}: ScreenProps<'Projects'>) {
   const dispatch = useDispatch();
   const projects = useAppSelector(selectListedProjects);
   const isReady = useAppSelector(selectProjectListStatus) === 'ready';
+  const isEmpty = isReady && projects.length === 0;
   const [query, setQuery] = useState('');
   const [projectToRepeat, setProjectToRepeat] = useState<Project | null>(null);
   const matches = useMemo(() => searchProjects(projects, query), [projects, query]);
@@ -62,9 +63,7 @@ export function ProjectsScreen({navigation}: ScreenProps<'Projects'>) {
           <ProjectTabs />
         </HeaderBar>
       }
-      footer={
-        projects.length > 0 && <Button icon="plus" label={t('projects.new')} onPress={openEditor} />
-      }
+      footer={!isEmpty && <Button icon="plus" label={t('projects.new')} onPress={openEditor} />}
     >
       <FlatList
         data={isReady ? matches : []}
@@ -78,9 +77,7 @@ export function ProjectsScreen({navigation}: ScreenProps<'Projects'>) {
         ListHeaderComponent={
           <View style={styles.listHeader}>
             <SyncBanner />
-            {(projects.length > 0 || query !== '') && (
-              <SearchField query={query} onChange={setQuery} />
-            )}
+            {(!isEmpty || query !== '') && <SearchField query={query} onChange={setQuery} />}
           </View>
         }
         ListEmptyComponent={

@@ -1,12 +1,19 @@
 import {screen} from '@testing-library/react-native';
 
-import type {SampleOptions} from '../../../dev/SampleData/SampleProject';
+import {loadProjectContents} from '../../../App/Database/ProjectContentsRepository';
+import {SAMPLE_START_MS, type SampleOptions} from '../../../dev/SampleData/SampleProject';
 import {press, selectMenuItem, typeText} from '../Interactions';
 import {createTestDevice, startApp} from '../TestApp';
 import {seedProject} from '../TestDatabase';
 import {matchRowName, projectsPage} from './ProjectsPage';
 
-const TREE_ROW_LABEL = /^[^,]+, (\d+ of \d+ taps? passed|No taps yet|Passed|Failed|Skipped|Pending)/;
+const TREE_ROW_LABEL =
+  /^[^,]+, (\d+ of \d+ taps? passed|No taps yet|Passed|Failed|Skipped|Pending)/;
+
+export const COMPLETED_SAMPLE: SampleOptions = {
+  project: {status: 'completed', completedAt: SAMPLE_START_MS},
+  statuses: ['passed', 'passed'],
+};
 
 /** Starts the app with one sample project and opens it from the list. */
 export async function openSampleProject(options?: SampleOptions) {
@@ -17,7 +24,8 @@ export async function openSampleProject(options?: SampleOptions) {
     await projectsPage.openTab('Archived');
   }
   await projectsPage.openProject(sample.project.name);
-  return {app, sample};
+  const loadContents = () => loadProjectContents(device.database, sample.project.id);
+  return {app, sample, loadContents};
 }
 
 export const projectDetailPage = {
