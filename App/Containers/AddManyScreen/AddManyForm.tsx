@@ -1,6 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -47,7 +47,7 @@ export function AddManyForm({projectId, parent, initialKind}: Props) {
   const [addLocations, isSaving] = useRequest(StructureActions.addLocations);
   const [kind, setKind] = useState(initialKind);
   const [tapCounts, setTapCounts] = useState(INITIAL_TAP_COUNTS);
-  const {control, handleSubmit, getValues, setValue, setFocus, formState} = useForm({
+  const {control, handleSubmit, getValues, setValue, setFocus, clearErrors, formState} = useForm({
     resolver: zodResolver(locationRangeSchema),
     defaultValues: {prefix: t(`addMany.defaultPrefix.${initialKind}`), first: '', last: ''},
     mode: 'onTouched',
@@ -61,6 +61,14 @@ export function AddManyForm({projectId, parent, initialKind}: Props) {
   const names = range ? listRangeNames(range) : [];
   const existingNames = names.filter(name => siblings.some(sibling => sibling.name === name));
   const taps = buildTapTemplates(tapCounts, type => t(`tapType.${type}`));
+
+  // Only the edited field is revalidated, but a change of `first` can resolve an error of `last`.
+  const isRangeValid = range !== undefined;
+  useEffect(() => {
+    if (isRangeValid) {
+      clearErrors();
+    }
+  }, [isRangeValid, clearErrors]);
 
   function selectKind(nextKind: RangeKind) {
     if (getValues('prefix') === t(`addMany.defaultPrefix.${kind}`)) {
