@@ -9,10 +9,11 @@ const TAB_CONDITIONS: Record<ProjectTab, string> = {
   archived: "status = 'archived'",
 };
 
-// Mirrors buildLocationTree and getTapStatus without loading a record. At equal timestamps a
-// failure outranks a skip, and a skip a pass. LIMIT -1 keeps SQLite from inlining the subquery,
-// which would repeat the three lookups for each use of their columns. The unary + makes it search
-// the roots by projectId, not among the roots of all projects.
+// Mirrors buildLocationTree and getTapStatus without loading a record.
+// - A result's rank is sortTimestamp * 4 plus 1 (passed), 2 (skipped) or 3 (failed), so a tap's
+//   highest rank gives its status and breaks ties as TapStatus does. A pending tap has rank 0.
+// - The unary + makes SQLite find the roots by projectId, not among the roots of all projects.
+// - LIMIT -1 keeps it from inlining the subquery, which would repeat the lookups for each count.
 const PROGRESS_QUERY = `
   WITH RECURSIVE visibleLocation (id) AS (
     SELECT id FROM location WHERE projectId = ? AND +parentId IS NULL AND deleted = 0
@@ -22,26 +23,22 @@ const PROGRESS_QUERY = `
   )
   SELECT
     COUNT(*) AS total,
-    TOTAL(passedAt > MAX(skippedAt, failedAt)) AS passed,
-    TOTAL(skippedAt >= passedAt AND skippedAt > failedAt) AS skipped,
-    TOTAL(failedAt >= MAX(passedAt, skippedAt, 0)) AS failed,
-    TOTAL(MAX(passedAt, skippedAt, failedAt) < 0) AS pending,
-    NULLIF(MAX(MAX(passedAt, skippedAt, failedAt)), -1) AS lastResultAt
+    TOTAL(resultRank % 4 = 0) AS pending,
+    TOTAL(resultRank % 4 = 1) AS passed,
+    TOTAL(resultRank % 4 = 2) AS skipped,
+    TOTAL(resultRank % 4 = 3) AS failed,
+    NULLIF(MAX(resultRank), 0) / 4 AS lastResultAt
   FROM (
-    SELECT
-      ${selectLatestTimestamp('run', "AND result = 'passed'")} AS passedAt,
-      ${selectLatestTimestamp('run', "AND result = 'failed'")} AS failedAt,
-      ${selectLatestTimestamp('skip')} AS skippedAt
+    SELECT MAX(
+      (SELECT IFNULL(MAX(sortTimestamp * 4 + CASE result WHEN 'passed' THEN 1 ELSE 3 END), 0)
+       FROM run WHERE tapId = tap.id AND deleted = 0 AND result IN ('passed', 'failed')),
+      (SELECT IFNULL(MAX(sortTimestamp * 4 + 2), 0)
+       FROM skip WHERE tapId = tap.id AND deleted = 0)
+    ) AS resultRank
     FROM visibleLocation
     CROSS JOIN tap ON tap.locationId = visibleLocation.id AND tap.deleted = 0
     LIMIT -1
   )`;
-
-/** Gives -1 when the tap has no such record. */
-function selectLatestTimestamp(table: 'run' | 'skip', condition = ''): string {
-  return `(SELECT IFNULL(MAX(sortTimestamp), -1) FROM ${table}
-           WHERE tapId = tap.id AND deleted = 0 ${condition})`;
-}
 
 /** In display order. */
 export async function loadProjects(database: UserDatabase, tab: ProjectTab): Promise<Project[]> {

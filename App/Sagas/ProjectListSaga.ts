@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk';
+import moment from 'moment';
 import {call, delay, put, select, takeEvery, takeLatest} from 'typed-redux-saga';
 
 import {hasArchivedProjects, loadProgress, loadProjects} from '../Database/ProjectListRepository';
@@ -11,7 +12,7 @@ import type {Saga} from './Effects';
 import type {UserContext} from './UserContext';
 
 // About one screen of cards. The list appears once the first page is counted.
-const PAGE_SIZE = 8;
+const PAGE_SIZE = 6;
 
 export function* watchProjectList(context: UserContext): Saga {
   yield* takeLatest(
@@ -60,7 +61,7 @@ async function loadSummary({database}: UserContext, projectIds: string[]): Promi
   return {
     progressById,
     hasArchivedProjects: hasArchive,
-    loadedAtMs: database.clock.getInstant().wallMs,
+    startOfTodayMs: moment(database.clock.getInstant().wallMs).startOf('day').valueOf(),
   };
 }
 

@@ -1,19 +1,14 @@
 import {useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {FlatList, View} from 'react-native';
+import {FlatList} from 'react-native';
 
-import {Callout} from '../../Components/Callout';
 import type {ProjectDetails} from '../../Models/ProjectDraft';
 import type {TreeRowData} from '../../Models/TreeRows';
 import {CommonStyles} from '../../Theme';
-import {CompletionCallout} from './CompletionCallout';
-import {CustomerCard} from './CustomerCard';
 import {EmptyTree} from './EmptyTree';
 import {LocationDialog, type LocationEdit} from './LocationDialog';
 import {styles} from './ProjectDetailScreenStyle';
-import {SummaryCard} from './SummaryCard';
+import {TreeHeader} from './TreeHeader';
 import {TreeRow} from './TreeRow';
-import {TreeToolbar} from './TreeToolbar';
 import {useRevealAddition} from './useRevealAddition';
 import {useTreeActions} from './useTreeActions';
 import {useTreeRows} from './useTreeRows';
@@ -22,7 +17,6 @@ type Props = ProjectDetails & {isReordering: boolean; onReorder: () => void};
 
 /** The screen's scrolling content: the project's cards, then the tree as virtualized flat rows. */
 export function ProjectTree({project, contacts, isReordering, onReorder}: Props) {
-  const {t} = useTranslation();
   const listRef = useRef<FlatList<TreeRowData>>(null);
   const [locationEdit, setLocationEdit] = useState<LocationEdit | null>(null);
   const {rows, statusFilter, toggleLocation, expandLocations, setStatusFilter} = useTreeRows();
@@ -31,24 +25,6 @@ export function ProjectTree({project, contacts, isReordering, onReorder}: Props)
   const isArchived = project.status === 'archived';
   const editableMode = isReordering ? 'reorder' : 'edit';
   const mode = isArchived ? 'readOnly' : editableMode;
-
-  const header = (
-    <View style={styles.listHeader}>
-      {isArchived && <Callout tone="neutral" icon="lock-outline" message={t('errors.archived')} />}
-      <CompletionCallout project={project} />
-      <SummaryCard statusFilter={statusFilter} onFilter={setStatusFilter} />
-      <CustomerCard project={project} contacts={contacts} />
-      {(rows.length > 0 || statusFilter) && (
-        <TreeToolbar
-          mode={mode}
-          statusFilter={statusFilter}
-          actions={actions}
-          onClearFilter={() => setStatusFilter(null)}
-          onReorder={onReorder}
-        />
-      )}
-    </View>
-  );
 
   return (
     <>
@@ -64,9 +40,20 @@ export function ProjectTree({project, contacts, isReordering, onReorder}: Props)
             actions={actions}
           />
         )}
-        initialNumToRender={12}
-        windowSize={5}
-        ListHeaderComponent={header}
+        initialNumToRender={10}
+        windowSize={3}
+        ListHeaderComponent={
+          <TreeHeader
+            project={project}
+            contacts={contacts}
+            mode={mode}
+            statusFilter={statusFilter}
+            hasRows={rows.length > 0}
+            actions={actions}
+            onFilter={setStatusFilter}
+            onReorder={onReorder}
+          />
+        }
         ListEmptyComponent={
           <EmptyTree isReadOnly={isArchived} isFiltered={statusFilter !== null} actions={actions} />
         }

@@ -12,7 +12,7 @@ import type {ProjectProgress} from '../../Models/ProjectList';
 import type {Project} from '../../Models/Records';
 import {countStatuses} from '../../Models/TapStatus';
 import {useAppSelector} from '../../Stores/Hooks';
-import {selectListLoadedAtMs, selectProjectProgress} from '../../Stores/ProjectList/Selectors';
+import {selectStartOfTodayMs, selectProjectProgress} from '../../Stores/ProjectList/Selectors';
 import {Colors, CommonStyles} from '../../Theme';
 import type {Navigation} from '../Root/Routes';
 import {useProjectMenu} from '../Shared/useProjectMenu';
@@ -79,7 +79,7 @@ export const ProjectCard = memo(function ProjectCard({project, onRepeat}: Props)
 function useStatusText(project: Project, progress: ProjectProgress | undefined): string {
   const {t} = useTranslation();
   const {formatRelativeDay} = useFormatter();
-  const nowMs = useAppSelector(selectListLoadedAtMs);
+  const startOfTodayMs = useAppSelector(selectStartOfTodayMs);
   if (!progress) {
     return '';
   }
@@ -89,5 +89,5 @@ function useStatusText(project: Project, progress: ProjectProgress | undefined):
   // The archive shows dates, which tell the repeats of one building apart.
   return project.status === 'completed'
     ? t('projects.completed')
-    : formatRelativeDay(progress.lastResultAt ?? project.createdAt, nowMs);
+    : formatRelativeDay(progress.lastResultAt ?? project.createdAt, startOfTodayMs);
 }

@@ -68,9 +68,9 @@ export function ProjectsScreen({navigation}: ScreenProps<'Projects'>) {
       <FlatList
         data={isReady ? matches : []}
         renderItem={renderCard}
-        initialNumToRender={6}
+        initialNumToRender={5}
         maxToRenderPerBatch={4}
-        windowSize={5}
+        windowSize={3}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.list}

@@ -6,7 +6,7 @@ import type {ProjectListState} from './InitialState';
 
 export type ListSummary = Pick<
   ProjectListState,
-  'progressById' | 'hasArchivedProjects' | 'loadedAtMs'
+  'progressById' | 'hasArchivedProjects' | 'startOfTodayMs'
 >;
 
 export const ProjectListActions = {

@@ -9,8 +9,8 @@ export type ProjectListState = {
   /** Fills page by page, from the top of the list. */
   progressById: Record<string, ProjectProgress>;
   hasArchivedProjects: boolean;
-  /** The reference time for "Today" and "Yesterday". */
-  loadedAtMs: number;
+  /** The reference for "Today". Unlike the current time, it re-renders the cards once a day. */
+  startOfTodayMs: number;
 };
 
 export const INITIAL_PROJECT_LIST_STATE: ProjectListState = {
@@ -19,5 +19,5 @@ export const INITIAL_PROJECT_LIST_STATE: ProjectListState = {
   projects: [],
   progressById: {},
   hasArchivedProjects: false,
-  loadedAtMs: 0,
+  startOfTodayMs: 0,
 };

@@ -39,5 +39,5 @@ export const projectListReducer = createReducer(INITIAL_PROJECT_LIST_STATE, buil
 function applySummary(state: ProjectListState, summary: ListSummary) {
   Object.assign(state.progressById, summary.progressById);
   state.hasArchivedProjects = summary.hasArchivedProjects;
-  state.loadedAtMs = summary.loadedAtMs;
+  state.startOfTodayMs = summary.startOfTodayMs;
 }

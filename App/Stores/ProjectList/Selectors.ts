@@ -3,7 +3,7 @@ import type {RootState} from '../RootState';
 export const selectProjectTab = (state: RootState) => state.projectList.tab;
 export const selectProjectListStatus = (state: RootState) => state.projectList.status;
 export const selectListedProjects = (state: RootState) => state.projectList.projects;
-export const selectListLoadedAtMs = (state: RootState) => state.projectList.loadedAtMs;
+export const selectStartOfTodayMs = (state: RootState) => state.projectList.startOfTodayMs;
 
 export const selectHasArchivedProjects = (state: RootState) =>
   state.projectList.hasArchivedProjects;

@@ -1,0 +1,56 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Callout} from '../../Components/Callout';
+import type {ProjectDetails} from '../../Models/ProjectDraft';
+import type {TapStatus} from '../../Models/TapStatus';
+import {CompletionCallout} from './CompletionCallout';
+import {CustomerCard} from './CustomerCard';
+import type {TreeMode} from './LocationRow';
+import {styles} from './ProjectDetailScreenStyle';
+import {SummaryCard} from './SummaryCard';
+import {TreeToolbar} from './TreeToolbar';
+import type {TreeActions} from './useTreeActions';
+
+type Props = ProjectDetails & {
+  mode: TreeMode;
+  statusFilter: TapStatus | null;
+  hasRows: boolean;
+  actions: TreeActions;
+  onFilter: (status: TapStatus | null) => void;
+  onReorder: () => void;
+};
+
+/** Everything above the first row. Expanding a location does not re-render it. */
+export const TreeHeader = memo(function TreeHeader({
+  project,
+  contacts,
+  mode,
+  statusFilter,
+  hasRows,
+  actions,
+  onFilter,
+  onReorder,
+}: Props) {
+  const {t} = useTranslation();
+  return (
+    <View style={styles.listHeader}>
+      {mode === 'readOnly' && (
+        <Callout tone="neutral" icon="lock-outline" message={t('errors.archived')} />
+      )}
+      <CompletionCallout project={project} />
+      <SummaryCard statusFilter={statusFilter} onFilter={onFilter} />
+      <CustomerCard project={project} contacts={contacts} />
+      {(hasRows || statusFilter) && (
+        <TreeToolbar
+          mode={mode}
+          statusFilter={statusFilter}
+          actions={actions}
+          onClearFilter={() => onFilter(null)}
+          onReorder={onReorder}
+        />
+      )}
+    </View>
+  );
+});
