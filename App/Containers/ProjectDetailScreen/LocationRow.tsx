@@ -5,7 +5,7 @@ import {Pressable, View} from 'react-native';
 import {AppText} from '../../Components/AppText';
 import {Icon, LOCATION_ICONS} from '../../Components/Icon';
 import {IconButton} from '../../Components/IconButton';
-import {OverflowMenu, type OverflowMenuHandle} from '../../Components/OverflowMenu';
+import {LazyOverflowMenu, type LazyOverflowMenuHandle} from '../../Components/LazyOverflowMenu';
 import type {LocationKind} from '../../Models/Records';
 import type {LocationRowData} from '../../Models/TreeRows';
 import {Colors, CommonStyles} from '../../Theme';
@@ -22,7 +22,7 @@ type Props = {row: LocationRowData; mode: TreeMode; actions: TreeActions};
 
 export function LocationRow({row, mode, actions}: Props) {
   const {t} = useTranslation();
-  const menuRef = useRef<OverflowMenuHandle>(null);
+  const menuRef = useRef<LazyOverflowMenuHandle>(null);
   const {location, counts, isEmpty, isExpanded} = row;
   const {name} = location;
   const labelParts = [
@@ -80,16 +80,16 @@ export function LocationRow({row, mode, actions}: Props) {
               onPress={() => actions.addTap(location.id)}
             />
           ) : (
-            <OverflowMenu
+            <LazyOverflowMenu
               icon="plus"
               label={t('structure.addTo', {name})}
-              items={buildAddMenu(t, location, actions)}
+              buildItems={() => buildAddMenu(t, location, actions)}
             />
           )}
-          <OverflowMenu
+          <LazyOverflowMenu
             ref={menuRef}
             label={t('projects.actionsFor', {name})}
-            items={buildLocationMenu(t, row, actions)}
+            buildItems={() => buildLocationMenu(t, row, actions)}
           />
         </>
       )}

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 
 import {AppText} from '../../Components/AppText';
-import {OverflowMenu, type OverflowMenuHandle} from '../../Components/OverflowMenu';
+import {LazyOverflowMenu, type LazyOverflowMenuHandle} from '../../Components/LazyOverflowMenu';
 import {TapProgressBar} from '../../Components/TapProgressBar';
 import {useFormatter} from '../../Localization/useFormatter';
 import {countOpenTaps, isCompletionOutdated} from '../../Models/Completion';
@@ -25,7 +25,7 @@ type Props = {project: Project; onRepeat: (project: Project) => void};
 export const ProjectCard = memo(function ProjectCard({project, onRepeat}: Props) {
   const {t} = useTranslation();
   const navigation = useNavigation<Navigation>();
-  const menuRef = useRef<OverflowMenuHandle>(null);
+  const menuRef = useRef<LazyOverflowMenuHandle>(null);
   const {menuItems} = useProjectMenu(project, {onRepeat: () => onRepeat(project)});
   const progress = useAppSelector(state => selectProjectProgress(state, project.id));
   const counts = progress?.counts ?? NO_COUNTS;
@@ -65,10 +65,10 @@ export const ProjectCard = memo(function ProjectCard({project, onRepeat}: Props)
         </View>
       </Pressable>
       <View style={styles.cardMenu}>
-        <OverflowMenu
+        <LazyOverflowMenu
           ref={menuRef}
           label={t('projects.actionsFor', {name: project.name})}
-          items={menuItems}
+          buildItems={() => menuItems}
         />
       </View>
     </View>
