@@ -38,8 +38,7 @@ export function layOutReport(
   const firstPage = createFirstPage(data, texts);
   const pages = [
     firstPage.page,
-    ...paginateBlocks(firstPage.overflow),
-    ...paginateBlocks(createMeasurementBlocks(data.taps, texts)),
+    ...paginateBlocks([...firstPage.overflow, ...createMeasurementBlocks(data.taps, texts)]),
   ];
 
   const {name} = data.project;

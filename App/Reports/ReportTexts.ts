@@ -1,4 +1,5 @@
 import compact from 'lodash/compact';
+import memoize from 'lodash/memoize';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 
@@ -10,9 +11,27 @@ import {
   formatTimeWithSeconds,
 } from '../Localization/Formatter';
 import type {Language, RunHeader} from '../Models/Records';
-import type {HistoryEntry} from '../Models/TapStatus';
+import type {HistoryEntry, TapStatus} from '../Models/TapStatus';
 import type {ReportData} from './ReportData';
-import {formatUtcOffset, getEntryTime, getPhoneTime, getYear} from './SiteTime';
+import {
+  formatUtcOffset,
+  getDayNumber,
+  getEntryTime,
+  getPhoneTime,
+  getYear,
+  type SiteTime,
+} from './SiteTime';
+
+export type RowStatus = TapStatus | 'aborted';
+
+// With its word, a symbol tells the statuses apart in black and white.
+const STATUS_SYMBOLS: Record<RowStatus, string> = {
+  passed: '✓',
+  failed: '✕',
+  skipped: '–',
+  pending: '○',
+  aborted: '■',
+};
 
 export type ReportTexts = ReturnType<typeof createReportTexts>;
 
@@ -29,10 +48,20 @@ export function createReportTexts({taps, runs}: ReportData, language: Language) 
   );
   const [firstTime, lastTime] = [times[0], times.at(-1)];
   const spansYears = firstTime && lastTime && getYear(firstTime) !== getYear(lastTime);
-  const formatDay = spansYears ? formatDate : formatDayAndMonth;
   const offsetNames = uniq(times.map(time => time.utcOffsetMinutes)).map(formatUtcOffset);
   const technicianNames = compact(uniq(runs.map(run => run.technicianName)));
   const hasSeveralProbes = uniq(runs.map(getProbeLabel)).length > 1;
+
+  // Every row needs these, and translating them each time took 40 % of the layout's time.
+  const continuedText = t('reportDocument.continued');
+  const formatStatus = memoize(
+    (status: RowStatus) => `${STATUS_SYMBOLS[status]} ${t(`tapStatus.${status}`)}`,
+  );
+  const formatDay = memoize(
+    ({timestamp, utcOffsetMinutes}: SiteTime) =>
+      (spansYears ? formatDate : formatDayAndMonth)(timestamp, utcOffsetMinutes),
+    getDayNumber,
+  );
 
   function formatDateRange(): string {
     if (!firstTime || !lastTime) {
@@ -41,7 +70,7 @@ export function createReportTexts({taps, runs}: ReportData, language: Language) 
     const lastDate = formatDate(lastTime.timestamp, lastTime.utcOffsetMinutes);
     return formatDate(firstTime.timestamp, firstTime.utcOffsetMinutes) === lastDate
       ? lastDate
-      : `${formatDay(firstTime.timestamp, firstTime.utcOffsetMinutes)} – ${lastDate}`;
+      : `${formatDay(firstTime)} – ${lastDate}`;
   }
 
   function formatTimeZoneNote(): string {
@@ -57,7 +86,7 @@ export function createReportTexts({taps, runs}: ReportData, language: Language) 
         ? formatRunTimes(entry.record)
         : formatTimeWithSeconds(timestamp, utcOffsetMinutes);
     const offsetText = offsetNames.length > 1 ? ` (${formatUtcOffset(utcOffsetMinutes)})` : '';
-    return `${formatDay(timestamp, utcOffsetMinutes)}, ${timeText}${offsetText}`;
+    return `${formatDay({timestamp, utcOffsetMinutes})}, ${timeText}${offsetText}`;
   }
 
   function formatCreationTime(createdAt: number): string {
@@ -86,6 +115,8 @@ export function createReportTexts({taps, runs}: ReportData, language: Language) 
     t,
     technicianNames,
     formatDecimal,
+    formatStatus,
+    formatContinued: (title: string) => `${title} ${continuedText}`,
     formatDateRange,
     formatTimeZoneNote,
     formatEntryTime,

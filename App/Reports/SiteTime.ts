@@ -5,6 +5,8 @@ import moment from 'moment';
 import type {RunHeader} from '../Models/Records';
 import type {HistoryEntry} from '../Models/TapStatus';
 
+const DAY_MS = 86_400_000;
+
 export type SiteTime = {timestamp: number; utcOffsetMinutes: number};
 
 type RunStart = Pick<RunHeader, 'startedWaitAt' | 'utcOffsetMinutes'>;
@@ -29,6 +31,11 @@ export function getEntryTime(entry: HistoryEntry, runs: RunStart[]): SiteTime {
 
 export function getPhoneTime(timestamp: number): SiteTime {
   return {timestamp, utcOffsetMinutes: moment(timestamp).utcOffset()};
+}
+
+/** Days since 1970 on the site's calendar. */
+export function getDayNumber({timestamp, utcOffsetMinutes}: SiteTime): number {
+  return Math.floor((timestamp + utcOffsetMinutes * 60_000) / DAY_MS);
 }
 
 export function getYear({timestamp, utcOffsetMinutes}: SiteTime): number {

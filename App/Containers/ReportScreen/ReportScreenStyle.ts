@@ -4,7 +4,7 @@ import {Colors, CommonStyles, Spacing} from '../../Theme';
 
 export const styles = StyleSheet.create({
   // With large text the options scroll, so that the pages keep half of the height.
-  options: {flexGrow: 0, maxHeight: '50%'},
+  options: {flexGrow: 0, flexShrink: 0, maxHeight: '50%'},
   optionsContent: {
     ...CommonStyles.cappedWidth,
     gap: Spacing.sm,

@@ -62,24 +62,24 @@ function SavedReportRow({report}: {report: SavedReport}) {
   const navigation = useNavigation<Navigation>();
   const shareReport = useShareReport();
 
-  const {id: reportId, projectId, tapCount, passedCount, isOutdated, fileUri} = report;
+  const {id: reportId, projectId, language, tapCount, passedCount, isOutdated, fileUri} = report;
   const time = formatCreatedAt(report);
   const counts = t('report.counts', {count: tapCount, passedCount});
-  const details = `${counts} · ${t(`report.languageName.${report.language}`)}`;
+  const languageName = t(`report.languageName.${language}`);
   const state = isOutdated ? t('report.outdated') : t('report.current');
 
   return (
     <View style={styles.reportRow}>
       <Pressable
         role="button"
-        aria-label={`${time}, ${details}, ${state}`}
+        aria-label={`${time}, ${counts}, ${languageName}, ${state}`}
         onPress={() => navigation.navigate('ReportViewer', {projectId, reportId})}
         style={({pressed}) => [styles.reportLink, pressed && CommonStyles.pressed]}
       >
         <Icon name="file-pdf-box" size={32} />
         <View style={CommonStyles.fill}>
           <AppText variant="rowStrong">{time}</AppText>
-          <AppText color={Colors.textMuted}>{details}</AppText>
+          <AppText color={Colors.textMuted}>{`${counts} · ${language.toUpperCase()}`}</AppText>
           <View style={styles.badges}>
             {isOutdated ? (
               <Badge tone="warning" icon="history" text={state} />

@@ -10,7 +10,7 @@ import type {ReportImage} from '../ReportData';
 import {createText, type Box} from './Boxes';
 import {COLORS, type ColorName} from './Styles';
 
-export const CURVE_WIDTH_PX = 76;
+export const CURVE_WIDTH_PX = 64;
 const CURVE_HEIGHT_PX = 17;
 const CURVE_BUCKET_COUNT = 24;
 

@@ -8,19 +8,23 @@ export type Block = {
   boxes: Box[];
   /** Printed above `boxes` when the block is the first of a page, such as the table's header. */
   repeatedHeader: Box[];
+  /** Printed above `boxes` in all other cases, such as the gap before a section. */
+  separator?: Box[];
 };
 
 export function paginateBlocks(blocks: Block[]): Page[] {
   const pages: Page[] = [];
   let freeHeightPx = 0;
-  for (const {boxes, repeatedHeader} of blocks) {
-    const heightPx = sumHeights(boxes);
-    if (heightPx > freeHeightPx) {
-      pages.push([...repeatedHeader]);
-      freeHeightPx = CONTENT_HEIGHT_PX - sumHeights(repeatedHeader);
+  for (const {boxes, repeatedHeader, separator = []} of blocks) {
+    const followingBoxes = [...separator, ...boxes];
+    if (sumHeights(followingBoxes) <= freeHeightPx) {
+      pages.at(-1)?.push(...followingBoxes);
+      freeHeightPx -= sumHeights(followingBoxes);
+    } else {
+      const page = [...repeatedHeader, ...boxes];
+      pages.push(page);
+      freeHeightPx = CONTENT_HEIGHT_PX - sumHeights(page);
     }
-    pages.at(-1)?.push(...boxes);
-    freeHeightPx -= heightPx;
   }
   return pages;
 }

@@ -36,19 +36,30 @@ export function estimateWidthPx(text: string, styleName: TextStyleName): number 
   return widthEm * fontSizePx * (isBold ? BOLD_WIDTH_FACTOR : 1);
 }
 
-/**
- * Splits `text` into lines of at most `widthPx`. The WebView never wraps them again, so the line
- * count does not depend on the phone's font. Consecutive blank lines become one.
- */
-export function wrapText(text: string, styleName: TextStyleName, widthPx: number): string[] {
-  return text
+/** Splits a note at its line breaks. Consecutive blank lines become one empty string. */
+export function splitNote(note: string): string[] {
+  return note
     .split(LINE_BREAK)
-    .map(line => line.replace(/[\s\p{Cc}]+/gu, ' ').trim())
-    .filter((line, index, lines) => line !== '' || Boolean(lines[index - 1]))
-    .flatMap(line => wrapLine(line, part => estimateWidthPx(part, styleName) <= widthPx));
+    .map(normalizeSpaces)
+    .filter((line, index, lines) => line !== '' || Boolean(lines[index - 1]));
 }
 
-function wrapLine(text: string, isFitting: (line: string) => boolean): string[] {
+/**
+ * Splits `text` into lines of at most `widthPx`; a line break in it counts as a space. The WebView
+ * never wraps the lines again, so their count does not depend on the phone's font.
+ */
+export function wrapText(text: string, styleName: TextStyleName, widthPx: number): string[] {
+  const normalizedText = normalizeSpaces(text);
+  return normalizedText === ''
+    ? []
+    : splitByWord(normalizedText, line => estimateWidthPx(line, styleName) <= widthPx);
+}
+
+function normalizeSpaces(text: string): string {
+  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+}
+
+function splitByWord(text: string, isFitting: (line: string) => boolean): string[] {
   if (isFitting(text)) {
     return [text];
   }

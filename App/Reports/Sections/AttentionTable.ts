@@ -16,8 +16,6 @@ import {
   CELL_INDENT_PX,
   createHeaderRow,
   createHeading,
-  formatContinued,
-  formatStatus,
   FULL_WIDTH,
   MAX_CELL_LINE_COUNT,
   ROW_FRAME,
@@ -25,10 +23,10 @@ import {
 } from './TableParts';
 
 const COLUMNS = {
-  location: {widthPx: 219, indentPx: CELL_INDENT_PX},
-  tap: {widthPx: 118},
+  location: {widthPx: 215, indentPx: CELL_INDENT_PX},
+  tap: {widthPx: 128},
   status: {widthPx: 130},
-  reason: {widthPx: 214},
+  reason: {widthPx: 208},
 };
 const STATUS_ORDER = ['failed', 'skipped', 'pending'] as const;
 
@@ -54,7 +52,7 @@ export function createAttentionTable(
 
   const reservedHeightPx = sumHeights([...header, createContinuationNote(rows.length, texts)]);
   const rowCount = countFittingRows(rows, freeHeightPx - reservedHeightPx);
-  const repeatedHeader = [createHeading(formatContinued(title, texts)), headerRow];
+  const repeatedHeader = [createHeading(texts.formatContinued(title)), headerRow];
   return {
     firstPageBoxes: [
       ...header,
@@ -82,7 +80,7 @@ function createAttentionRow(reportTap: ReportTap, texts: ReportTexts): Box {
   const {tap, path, status} = reportTap;
   const createCell = (text: string, column: keyof typeof COLUMNS) =>
     createTruncatedText({text, style: 'body'}, COLUMNS[column], MAX_CELL_LINE_COUNT);
-  const statusText = formatStatus(status, texts);
+  const statusText = texts.formatStatus(status);
   return createRow(
     [
       createCell(formatPath(path), 'location'),
@@ -99,9 +97,7 @@ function formatReason({history}: ReportTap, texts: ReportTexts): string {
   if (!entry) {
     return texts.t('reportDocument.notMeasured');
   }
-  return entry.kind === 'run'
-    ? texts.formatRunReason(entry.record)
-    : entry.record.note.replace(/\s+/g, ' ');
+  return entry.kind === 'run' ? texts.formatRunReason(entry.record) : entry.record.note;
 }
 
 function createContinuationNote(count: number, {t}: ReportTexts): Box {

@@ -1,5 +1,5 @@
 import compact from 'lodash/compact';
-import uniq from 'lodash/uniq';
+import uniqBy from 'lodash/uniqBy';
 
 import type {Contact, RunHeader} from '../../Models/Records';
 import {
@@ -13,7 +13,7 @@ import {
 import {createBlocks, type Block} from '../Layout/Pagination';
 import type {ReportData} from '../ReportData';
 import {getProbeLabel, type ReportTexts} from '../ReportTexts';
-import {createHeading, formatContinued, FULL_WIDTH, SECTION_GAP_PX} from './TableParts';
+import {createHeading, FULL_WIDTH, SECTION_GAP_PX} from './TableParts';
 
 /** Text of the first page whose length depends on what users entered. */
 export type Detail = {title: string; paragraphs: Paragraph[]};
@@ -28,7 +28,9 @@ export function listDetails(data: ReportData, texts: ReportTexts) {
     technicianNames.length > 0
       ? t('reportDocument.measuredBy', {names: technicianNames.join(', ')})
       : '';
-  const probes = uniq(data.runs.map(run => formatProbe(run, texts)));
+  const probes = uniqBy(data.runs, run =>
+    [getProbeLabel(run), run.probeFirmware, run.isSimulated].join(),
+  ).map(run => formatProbe(run, texts));
   return {
     issuer: {
       title: t('reportDocument.issuer'),
@@ -90,9 +92,9 @@ export function fitDetail(
 
 function createDetailBlocks({title, paragraphs}: Detail, texts: ReportTexts): Block[] {
   return createBlocks(
-    {boxes: [createSpacer(SECTION_GAP_PX), createHeading(title)], repeatedHeader: []},
+    {boxes: [createHeading(title)], repeatedHeader: [], separator: [createSpacer(SECTION_GAP_PX)]},
     wrapParagraphs(paragraphs, FULL_WIDTH).map(line => createLines([line], FULL_WIDTH)),
-    [createHeading(formatContinued(title, texts))],
+    [createHeading(texts.formatContinued(title))],
   );
 }
 

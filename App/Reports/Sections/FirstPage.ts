@@ -29,7 +29,7 @@ const HALF_COLUMN = {widthPx: (CONTENT_WIDTH_PX - HALF_GAP_PX) / 2};
 const SIGNATURE_HEIGHT_PX = 56;
 
 // With every detail at its limit, the page still holds the heading of the attention table.
-const MAX_LINE_COUNTS = {issuer: 4, party: 9, probes: 5};
+const MAX_LINE_COUNTS = {issuer: 5, party: 9, probes: 5};
 
 const CLOSING_WORK_KEYS = ['heaterReset', 'scaldProtectionRestored', 'hotWaterDrained'] as const;
 const SYMBOL_WIDTH_PX = 16;

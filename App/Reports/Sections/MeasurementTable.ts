@@ -1,5 +1,12 @@
 import {formatPath} from '../../Models/LocationTree';
-import {createStack, createText, sumHeights, type Box, type Paragraph} from '../Layout/Boxes';
+import {
+  createSpacer,
+  createStack,
+  createText,
+  sumHeights,
+  type Box,
+  type Paragraph,
+} from '../Layout/Boxes';
 import {createBlocks, type Block} from '../Layout/Pagination';
 import {CONTENT_HEIGHT_PX} from '../Layout/Styles';
 import type {ReportTap} from '../ReportData';
@@ -8,9 +15,9 @@ import {
   CELL_INDENT_PX,
   createHeaderRow,
   createHeading,
-  formatContinued,
   FULL_WIDTH,
   ROW_FRAME,
+  SECTION_GAP_PX,
 } from './TableParts';
 import {createTapRows, TAP_COLUMNS} from './TapRows';
 
@@ -18,26 +25,24 @@ import {createTapRows, TAP_COLUMNS} from './TapRows';
 const MAX_UNSPLIT_HEIGHT_PX = CONTENT_HEIGHT_PX / 3;
 const WIDE_CELL = {...FULL_WIDTH, indentPx: CELL_INDENT_PX};
 
-/** All taps under the headings of their locations. The blocks start on a new page. */
+/** All taps under the headings of their locations. */
 export function createMeasurementBlocks(taps: ReportTap[], texts: ReportTexts): Block[] {
   const tableHeader = createTableHeader(texts);
   return taps.flatMap((reportTap, index) => {
     const {tap, path} = reportTap;
     const pathText = formatPath(path);
-    const locationHeader = [
-      ...tableHeader,
-      createLocationHeading(formatContinued(pathText, texts)),
-    ];
+    const locationHeader = [...tableHeader, createLocationHeading(texts.formatContinued(pathText))];
     const isFirstOfLocation = tap.locationId !== taps[index - 1]?.tap.locationId;
+    const separator = index === 0 ? [createSpacer(SECTION_GAP_PX), ...tableHeader] : [];
     const opening: Block = isFirstOfLocation
-      ? {boxes: [createLocationHeading(pathText)], repeatedHeader: tableHeader}
+      ? {boxes: [createLocationHeading(pathText)], repeatedHeader: tableHeader, separator}
       : {boxes: [], repeatedHeader: locationHeader};
 
     const rows = createTapRows(reportTap, texts);
     if (sumHeights(rows) <= MAX_UNSPLIT_HEIGHT_PX) {
       return [{...opening, boxes: [...opening.boxes, ...rows]}];
     }
-    const label: Paragraph = {text: formatContinued(tap.label, texts), style: 'body'};
+    const label: Paragraph = {text: texts.formatContinued(tap.label), style: 'body'};
     const labelRow = createStack([createText([label], WIDE_CELL)], ROW_FRAME);
     return createBlocks(opening, rows, [...locationHeader, labelRow]);
   });

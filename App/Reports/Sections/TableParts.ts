@@ -1,4 +1,3 @@
-import type {TapStatus} from '../../Models/TapStatus';
 import {
   createRow,
   createStack,
@@ -8,28 +7,12 @@ import {
   type Paragraph,
 } from '../Layout/Boxes';
 import {CONTENT_WIDTH_PX} from '../Layout/Styles';
-import type {ReportTexts} from '../ReportTexts';
-
-export type RowStatus = TapStatus | 'aborted';
 
 export const FULL_WIDTH: Column = {widthPx: CONTENT_WIDTH_PX};
 export const CELL_INDENT_PX = 6;
 export const MAX_CELL_LINE_COUNT = 4;
 export const ROW_FRAME = {topPx: 6, bottomPx: 7, className: 'ruled'};
 export const SECTION_GAP_PX = 18;
-
-// With its word, a symbol tells the statuses apart in black and white.
-const STATUS_SYMBOLS: Record<RowStatus, string> = {
-  passed: '✓',
-  failed: '✕',
-  skipped: '–',
-  pending: '○',
-  aborted: '■',
-};
-
-export function formatStatus(status: RowStatus, {t}: ReportTexts): string {
-  return `${STATUS_SYMBOLS[status]} ${t(`tapStatus.${status}`)}`;
-}
 
 export function createLabel(text: string): Paragraph {
   return {text: text.toUpperCase(), style: 'label', color: 'muted'};
@@ -46,8 +29,4 @@ export function createHeaderRow(cells: [label: string, column: Column][]): Box {
     cells.map(([label, column]) => createText([createLabel(label)], column)),
     {topPx: 2, bottomPx: 4, className: 'ruled-strong'},
   );
-}
-
-export function formatContinued(title: string, {t}: ReportTexts): string {
-  return `${title} ${t('reportDocument.continued')}`;
 }

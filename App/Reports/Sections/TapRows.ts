@@ -16,31 +16,26 @@ import {
 } from '../Layout/Boxes';
 import {createCurve, createImage, CURVE_WIDTH_PX} from '../Layout/Graphics';
 import {CONTENT_WIDTH_PX} from '../Layout/Styles';
+import {splitNote} from '../Layout/TextWrapping';
 import type {ReportTap} from '../ReportData';
-import type {ReportTexts} from '../ReportTexts';
-import {
-  CELL_INDENT_PX,
-  formatStatus,
-  MAX_CELL_LINE_COUNT,
-  ROW_FRAME,
-  type RowStatus,
-} from './TableParts';
+import type {ReportTexts, RowStatus} from '../ReportTexts';
+import {CELL_INDENT_PX, MAX_CELL_LINE_COUNT, ROW_FRAME} from './TableParts';
 
 const DETAIL_INDENT_PX = 18;
 const CURVE_GAP_PX = 10;
 
 export const TAP_COLUMNS = {
-  label: {widthPx: 118, indentPx: CELL_INDENT_PX},
+  label: {widthPx: 134, indentPx: CELL_INDENT_PX},
   status: {widthPx: 130},
   time: {widthPx: 185},
-  min: {widthPx: 46, isRightAligned: true},
+  min: {widthPx: 44, isRightAligned: true},
   mean: {widthPx: 64, isRightAligned: true},
-  max: {widthPx: 52, isRightAligned: true},
+  max: {widthPx: 50, isRightAligned: true},
   curve: {widthPx: CURVE_GAP_PX + CURVE_WIDTH_PX, indentPx: CURVE_GAP_PX},
 } satisfies Record<string, Column>;
 
 // Takes the place of the statistics and the curve.
-const SKIP_REASON_COLUMN: Column = {widthPx: 248, indentPx: CELL_INDENT_PX};
+const SKIP_REASON_COLUMN: Column = {widthPx: 232, indentPx: CELL_INDENT_PX};
 const NOTE_COLUMN: Column = {widthPx: CONTENT_WIDTH_PX, indentPx: DETAIL_INDENT_PX};
 
 const PHOTOS_PER_ROW = 5;
@@ -118,7 +113,7 @@ function createHeadCells(
   isSimulated = false,
 ): Box[] {
   const statusParagraphs: Paragraph[] = [
-    {text: formatStatus(status, texts), style: rowStyle.statusStyle, color: status},
+    {text: texts.formatStatus(status), style: rowStyle.statusStyle, color: status},
   ];
   if (isSimulated) {
     const text = texts.t('reportDocument.simulated');
@@ -174,8 +169,11 @@ function createSkipRows(skip: Skip, head: RowHead, texts: ReportTexts): Box[] {
 }
 
 /** One box a line, so that a long note can continue on the next page. */
-function createNoteRows(text: string): Box[] {
-  const lines = wrapParagraphs([{text, style: 'small'}], NOTE_COLUMN);
+function createNoteRows(note: string): Box[] {
+  const lines = splitNote(note).flatMap(text => {
+    const paragraph: Paragraph = {text, style: 'small'};
+    return text === '' ? [paragraph] : wrapParagraphs([paragraph], NOTE_COLUMN);
+  });
   return lines.map((line, index) =>
     createStack([createLines([line], NOTE_COLUMN)], {
       topPx: index === 0 ? 4 : 0,

@@ -88,6 +88,18 @@ describe('rows', () => {
     expect(renderSampleHtml(buildReportSample()).match(/<svg/g)).toHaveLength(2);
   });
 
+  it.each(['MIN °C', 'MITTEL °C', 'MAX °C', '✕ Nicht bestanden', 'Handwaschbecken'])(
+    'keeps "%s" on one line',
+    text => {
+      const sample = buildReportSample({statuses: ['failed']});
+      sample.taps[0].label = 'Handwaschbecken';
+
+      const lines = renderSampleHtml(sample, 'de').split('<section')[2].split(/<.*?>/);
+
+      expect(lines).toContain(text);
+    },
+  );
+
   it('writes German dates and decimals', () => {
     expect(extractPageTexts(renderSampleHtml(buildReportSample(), 'de'))[1]).toMatch(
       /✓ Bestanden 08\.01\., 08:00:45 – 08:03:45 70,\d 7\d,\d 7\d,\d/,
