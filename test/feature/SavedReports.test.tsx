@@ -33,7 +33,7 @@ describe('saved PDFs', () => {
   it('lists a PDF with its date, counts, language and state', async () => {
     await openWithReport();
 
-    const name = /^12 Jan 2027, \d\d:\d\d, 2 of 2 taps passed · English, Up to date$/;
+    const name = /^12 Jan 2027, \d\d:\d\d, 2 of 2 taps passed, English, Up to date$/;
     expect(screen.getByRole('button', {name})).toBeVisible();
   });
 

@@ -33,7 +33,8 @@ export function BrowserPdfView({uri, accessibilityLabel, onPageChange, onError}:
       const pdfjs = await import('pdfjs-dist');
       pdfjs.GlobalWorkerOptions.workerSrc = workerUrl;
       if (isCurrent) {
-        task = pdfjs.getDocument(uri);
+        // Glyphs drawn as paths stay legible at a phone's width, where hinted fonts do not.
+        task = pdfjs.getDocument({url: uri, disableFontFace: true});
         setPdf(await task.promise);
       }
     }
