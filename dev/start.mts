@@ -61,7 +61,11 @@ const {result} = concurrently(
   [
     {name: 'api', command: apiCommand},
     {name: 'metro', command: `react-native start --no-interactive --port ${METRO_PORT}`},
-    {name: 'preview', command: 'vite --config dev/preview/vite.config.mts --logLevel warn'},
+    {
+      name: 'preview',
+      command: 'vite --config dev/preview/vite.config.mts --logLevel warn',
+      env: {VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true'},
+    },
   ],
   {killOthersOn: ['failure', 'success'], prefixColors: ['auto']},
 );
