@@ -47,6 +47,12 @@ class ConsoleMailer:
         print(f"To: {mail.recipient}\nSubject: {mail.subject}\n\n{mail.body}", flush=True)
 
 
+class DevelopmentServer(uvicorn.Server):
+    def handle_exit(self, _signal_number: int, _frame: FrameType | None) -> None:
+        # Under `npm run dev`, Ctrl-C arrives twice, and uvicorn would abort on the second signal.
+        self.should_exit = True
+
+
 def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--host", default="127.0.0.1")
@@ -104,7 +110,10 @@ def serve_api(settings: Settings, host: str, port: int) -> None:
         allow_methods=["*"],
         allow_headers=["*"],
     )
-    uvicorn.run(api, host=host, port=port, timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS)
+    config = uvicorn.Config(
+        api, host=host, port=port, timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS
+    )
+    DevelopmentServer(config).run()
 
 
 def main() -> None:
