@@ -1,7 +1,9 @@
 import type {Page} from '@playwright/test';
 
+import {getDatabaseFileName} from '../../App/Database/UserDatabase';
 import {createInsert, createUpdate} from '../../App/Models/RecordChange';
 import type {Report} from '../../App/Models/Records';
+import {RecordActions} from '../../App/Stores/Records/Actions';
 import {PRINT_PATH} from '../../dev/preview/Services/BrowserPdfGenerator';
 import {SAMPLE_START_MS} from '../../dev/SampleData/SampleProject';
 import {captureScreen} from '../browser/captureScreen';
@@ -13,6 +15,7 @@ import {
   createSampleId,
   type ReportSample,
 } from '../support/ReportSamples';
+import {TEST_SESSION} from '../support/TestSession';
 
 async function openReport(page: Page, sample: ReportSample) {
   await openSignedIn(page);
@@ -23,6 +26,20 @@ async function openReport(page: Page, sample: ReportSample) {
 async function waitForPages(page: Page) {
   const canvases = page.getByRole('document').last().locator('canvas');
   await expect(canvases.nth(1)).toHaveAttribute('data-rendered');
+}
+
+async function markPullIncomplete(page: Page) {
+  await page.evaluate(
+    async ({fileName, action}) => {
+      const sql = await window.preview.sqlDriver.openDatabase(fileName);
+      await sql.executeBatch([{sql: 'UPDATE syncState SET isPullIncomplete = 1'}]);
+      window.preview.store.dispatch(action);
+    },
+    {
+      fileName: getDatabaseFileName(TEST_SESSION.userId),
+      action: RecordActions.written({projectId: null}),
+    },
+  );
 }
 
 function buildPulledReport(projectId: string): Report {
@@ -102,4 +119,9 @@ test('missing data and a failed preview', async ({page, t}) => {
   await getButton(page, t('report.generate')).click();
   await expect(getButton(page, t('report.missing.confirm'))).toBeVisible();
   await captureScreen(page, 'report-12-confirm-missing');
+
+  await getButton(page, t('common.cancel')).click();
+  await markPullIncomplete(page);
+  await expect(getButton(page, t('report.generate'))).toBeDisabled();
+  await captureScreen(page, 'report-13-pull-incomplete');
 });
