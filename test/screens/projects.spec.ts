@@ -2,6 +2,9 @@ import type {Page} from '@playwright/test';
 
 import {createInsert, createUpdate} from '../../App/Models/RecordChange';
 import type {TapStatus} from '../../App/Models/TapStatus';
+import {ProjectListActions} from '../../App/Stores/ProjectList/Actions';
+import {SyncActions} from '../../App/Stores/Sync/Actions';
+import {INITIAL_SYNC_STATE} from '../../App/Stores/Sync/InitialState';
 import {SAMPLE_START_MS} from '../../dev/SampleData/SampleProject';
 import {captureScreen} from '../browser/captureScreen';
 import {getButton, openSignedIn, seedProject, seedRecords, test} from '../browser/Preview';
@@ -16,6 +19,10 @@ function repeatStatus(status: TapStatus, count: number): TapStatus[] {
 async function selectMenuItem(page: Page, menuLabel: string, itemLabel: string) {
   await getButton(page, menuLabel).click();
   await page.getByRole('menuitem', {name: itemLabel, exact: true}).click();
+}
+
+async function dispatchAction(page: Page, action: {type: string}) {
+  await page.evaluate(plainAction => window.preview.store.dispatch(plainAction), action);
 }
 
 async function seedCareHome(page: Page) {
@@ -62,6 +69,17 @@ test('project list', async ({page, t}) => {
   await getButton(page, t('common.cancel')).click();
   await page.getByLabel(t('projects.search')).fill('Hospital');
   await captureScreen(page, 'projects-no-match');
+});
+
+test('project list during the first pull and after a failed query', async ({page, t}) => {
+  await page.getByText(t('projects.emptyTitle')).waitFor();
+  await dispatchAction(
+    page,
+    SyncActions.statusLoaded({...INITIAL_SYNC_STATE.status, isPullIncomplete: true}),
+  );
+  await captureScreen(page, 'projects-pulling');
+  await dispatchAction(page, ProjectListActions.loadFailed());
+  await captureScreen(page, 'projects-error');
 });
 
 test('project editor and a new project', async ({page, t}) => {

@@ -55,7 +55,7 @@ export function LocationRow({row, mode, actions}: Props) {
             color={Colors.textMuted}
           />
         )}
-        <LocationIcon kind={location.kind} hasFailedTap={counts.failed > 0} />
+        <LocationIcon kind={location.kind} hidesFailedTap={!isExpanded && counts.failed > 0} />
         <View style={styles.content}>
           <AppText
             variant={name.length > MAX_LARGE_NAME_LENGTH ? 'bodyStrong' : 'rowStrong'}
@@ -98,11 +98,11 @@ export function LocationRow({row, mode, actions}: Props) {
 }
 
 /** The mark points to a failed tap that a collapsed location would otherwise hide. */
-function LocationIcon({kind, hasFailedTap}: {kind: LocationKind; hasFailedTap: boolean}) {
+function LocationIcon({kind, hidesFailedTap}: {kind: LocationKind; hidesFailedTap: boolean}) {
   return (
     <View>
       <Icon name={LOCATION_ICONS[kind]} />
-      {hasFailedTap && (
+      {hidesFailedTap && (
         <View style={styles.failedMark}>
           <Icon name="close-circle" size={14} color={Colors.failed} />
         </View>

@@ -40,8 +40,13 @@ export const TreeHeader = memo(function TreeHeader({
         <Callout tone="neutral" icon="lock-outline" message={t('errors.archived')} />
       )}
       <CompletionCallout project={project} />
-      <SummaryCard statusFilter={statusFilter} onFilter={onFilter} />
-      <CustomerCard project={project} contacts={contacts} />
+      {/* The summary's filter would hide the siblings that a row moves past. */}
+      {mode !== 'reorder' && (
+        <>
+          <SummaryCard statusFilter={statusFilter} onFilter={onFilter} />
+          <CustomerCard project={project} contacts={contacts} />
+        </>
+      )}
       {(hasRows || statusFilter) && (
         <TreeToolbar
           mode={mode}
