@@ -5,13 +5,18 @@ import {useDispatch} from 'react-redux';
 
 import {Button} from '../../Components/Button';
 import {HeaderBar} from '../../Components/HeaderBar';
+import {HeaderTabs} from '../../Components/HeaderTabs';
 import {IconButton} from '../../Components/IconButton';
 import {Screen} from '../../Components/Screen';
-import {searchProjects} from '../../Models/ProjectList';
+import {PROJECT_TABS, searchProjects} from '../../Models/ProjectList';
 import type {Project} from '../../Models/Records';
 import {useAppSelector} from '../../Stores/Hooks';
 import {ProjectListActions} from '../../Stores/ProjectList/Actions';
-import {selectListedProjects, selectProjectListStatus} from '../../Stores/ProjectList/Selectors';
+import {
+  selectListedProjects,
+  selectProjectListStatus,
+  selectProjectTab,
+} from '../../Stores/ProjectList/Selectors';
 import {CommonStyles} from '../../Theme';
 import {ProbeChip} from '../DeviceScreen/ProbeChip';
 import type {ScreenProps} from '../Root/Routes';
@@ -20,15 +25,16 @@ import {SyncBanner} from '../SyncStatusScreen/SyncBanner';
 import {EmptyProjectList} from './EmptyProjectList';
 import {ProjectCard} from './ProjectCard';
 import {styles} from './ProjectsScreenStyle';
-import {ProjectTabs} from './ProjectTabs';
 import {SearchField} from './SearchField';
 
 export function ProjectsScreen({navigation}: ScreenProps<'Projects'>) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const projects = useAppSelector(selectListedProjects);
-  const isReady = useAppSelector(selectProjectListStatus) === 'ready';
-  const isEmpty = isReady && projects.length === 0;
+  const tab = useAppSelector(selectProjectTab);
+  const status = useAppSelector(selectProjectListStatus);
+  // An empty or failed list offers its own action. While a tab loads, the controls stay in place.
+  const hasListControls = status === 'loading' || (status === 'ready' && projects.length > 0);
   const [query, setQuery] = useState('');
   const [projectToRepeat, setProjectToRepeat] = useState<Project | null>(null);
   const matches = useMemo(() => searchProjects(projects, query), [projects, query]);
@@ -60,13 +66,19 @@ export function ProjectsScreen({navigation}: ScreenProps<'Projects'>) {
             </>
           }
         >
-          <ProjectTabs />
+          <HeaderTabs
+            tabs={PROJECT_TABS.map(key => ({key, label: t(`projects.tab.${key}`)}))}
+            selectedKey={tab}
+            onSelect={key => dispatch(ProjectListActions.openTab(key))}
+          />
         </HeaderBar>
       }
-      footer={!isEmpty && <Button icon="plus" label={t('projects.new')} onPress={openEditor} />}
+      footer={
+        hasListControls && <Button icon="plus" label={t('projects.new')} onPress={openEditor} />
+      }
     >
       <FlatList
-        data={isReady ? matches : []}
+        data={status === 'ready' ? matches : []}
         renderItem={renderCard}
         initialNumToRender={5}
         maxToRenderPerBatch={4}
@@ -77,7 +89,7 @@ export function ProjectsScreen({navigation}: ScreenProps<'Projects'>) {
         ListHeaderComponent={
           <View style={styles.listHeader}>
             <SyncBanner />
-            {(!isEmpty || query !== '') && <SearchField query={query} onChange={setQuery} />}
+            {(hasListControls || query !== '') && <SearchField query={query} onChange={setQuery} />}
           </View>
         }
         ListEmptyComponent={

@@ -12,15 +12,6 @@ export const styles = StyleSheet.create({
   // A virtualized list does not measure `gap`, so the cards carry a margin.
   list: {...CommonStyles.scrollContent, gap: 0},
   listHeader: {gap: Spacing.md},
-  tabs: {flexDirection: 'row'},
-  tab: {
-    flex: 1,
-    minHeight: Metrics.touchTarget,
-    justifyContent: 'center',
-    borderBottomWidth: 3,
-    borderBottomColor: 'transparent',
-  },
-  selectedTab: {borderBottomColor: Colors.action},
   search: {
     ...surface,
     ...CommonStyles.row,
