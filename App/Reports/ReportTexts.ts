@@ -52,7 +52,7 @@ export function createReportTexts({taps, runs}: ReportData, language: Language) 
   const technicianNames = compact(uniq(runs.map(run => run.technicianName)));
   const hasSeveralProbes = uniq(runs.map(getProbeLabel)).length > 1;
 
-  // Every row needs these, and translating them each time took 40 % of the layout's time.
+  // Every row needs these, and a translation costs more than laying out a cell.
   const continuedText = t('reportDocument.continued');
   const formatStatus = memoize(
     (status: RowStatus) => `${STATUS_SYMBOLS[status]} ${t(`tapStatus.${status}`)}`,

@@ -23,8 +23,8 @@ import {
   type ReportSample,
 } from '../support/ReportSamples';
 
-// San Francisco is not available here. Arial with added spacing stands in for it.
-const WIDE_FONT_CSS = 'body {font-family: Arial, sans-serif} p {letter-spacing: 0.03em}';
+// San Francisco is not available here. Roboto, widened by about 10 %, stands in for it.
+const WIDE_FONT_CSS = 'p {letter-spacing: 0.05em}';
 
 function buildLargeSample(): ReportSample {
   const sample = buildReportSample({tapCount: 240});
