@@ -14,6 +14,9 @@ import {
   type TapStatus,
 } from '../Models/TapStatus';
 
+/** In the order in which the report lists them. */
+export const NOT_PASSED_STATUSES = ['failed', 'skipped', 'pending'] as const;
+
 /** `path` is null while the file is not on this phone. */
 export type ReportImage = {path: string | null};
 

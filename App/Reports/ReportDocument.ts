@@ -18,7 +18,10 @@ import {createFirstPage} from './Sections/FirstPage';
 import {createMeasurementBlocks} from './Sections/MeasurementTable';
 
 const PROJECT_COLUMN = {widthPx: 300};
-const PAGE_NUMBER_COLUMN = {widthPx: CONTENT_WIDTH_PX - 300, isRightAligned: true};
+const PAGE_NUMBER_COLUMN = {
+  widthPx: CONTENT_WIDTH_PX - PROJECT_COLUMN.widthPx,
+  isRightAligned: true,
+};
 const FOOTER_STYLE: Omit<Paragraph, 'text'> = {style: 'small', color: 'muted'};
 
 export type ReportDocument = {
@@ -43,14 +46,14 @@ export function layOutReport(
 
   const {name} = data.project;
   const projectCell = createTruncatedText({text: name, ...FOOTER_STYLE}, PROJECT_COLUMN, 1);
-  const edition =
+  const creationText =
     createdAt === null
       ? t('reportDocument.preview')
       : t('reportDocument.createdAt', {time: texts.formatCreationTime(createdAt)});
 
   function createFooter(pageNumber: number): Box {
     const position = t('reportDocument.page', {pageNumber, pageCount: pages.length});
-    const text = `${edition} · ${position}`;
+    const text = `${creationText} · ${position}`;
     return createRow([projectCell, createText([{text, ...FOOTER_STYLE}], PAGE_NUMBER_COLUMN)], {
       topPx: 6,
       bottomPx: 1,

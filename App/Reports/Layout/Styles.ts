@@ -1,8 +1,8 @@
 // Android prints 96 px an inch, so A4 is 793.7 × 1122.5 px. iOS lays out 743 px wide and shrinks
 // wider content to fit the sheet, so a page of this width gets the same scale there.
-export const PAGE_WIDTH_PX = 793;
+const PAGE_WIDTH_PX = 793;
 // Shorter than the sheet: a page that rounding made too tall would be followed by a blank one.
-export const PAGE_HEIGHT_PX = 1112;
+const PAGE_HEIGHT_PX = 1112;
 
 const SIDE_MARGIN_PX = 56;
 const TOP_MARGIN_PX = 52;

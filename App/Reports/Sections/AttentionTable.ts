@@ -10,7 +10,7 @@ import {
   type Box,
 } from '../Layout/Boxes';
 import type {Block} from '../Layout/Pagination';
-import type {ReportTap} from '../ReportData';
+import {NOT_PASSED_STATUSES, type ReportTap} from '../ReportData';
 import type {ReportTexts} from '../ReportTexts';
 import {
   CELL_INDENT_PX,
@@ -28,7 +28,6 @@ const COLUMNS = {
   status: {widthPx: 130},
   reason: {widthPx: 208},
 };
-const STATUS_ORDER = ['failed', 'skipped', 'pending'] as const;
 
 /** The taps that did not pass: the rows that fit into `freeHeightPx`, and the rest as blocks. */
 export function createAttentionTable(
@@ -36,8 +35,8 @@ export function createAttentionTable(
   freeHeightPx: number,
   texts: ReportTexts,
 ): {firstPageBoxes: Box[]; blocks: Block[]} {
-  const rows = STATUS_ORDER.flatMap(status => taps.filter(tap => tap.status === status)).map(tap =>
-    createAttentionRow(tap, texts),
+  const rows = NOT_PASSED_STATUSES.flatMap(status => taps.filter(tap => tap.status === status)).map(
+    tap => createAttentionRow(tap, texts),
   );
   if (rows.length === 0) {
     return {firstPageBoxes: [], blocks: []};

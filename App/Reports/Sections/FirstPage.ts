@@ -1,5 +1,6 @@
 import compact from 'lodash/compact';
 
+import {CLOSING_WORK_FIELDS} from '../../Models/Completion';
 import type {ClosingWork} from '../../Models/Records';
 import {
   createLines,
@@ -31,7 +32,6 @@ const SIGNATURE_HEIGHT_PX = 56;
 // With every detail at its limit, the page still holds the heading of the attention table.
 const MAX_LINE_COUNTS = {issuer: 5, party: 9, probes: 5};
 
-const CLOSING_WORK_KEYS = ['heaterReset', 'scaldProtectionRestored', 'hotWaterDrained'] as const;
 const SYMBOL_WIDTH_PX = 16;
 const ANSWER_STYLES = {
   done: {symbol: '✓', style: 'body'},
@@ -123,7 +123,7 @@ function createProcedure(
     {text: t('reportDocument.methodRule'), style: 'body'},
     {text: t('reportDocument.methodScope'), style: 'small', color: 'muted'},
   ];
-  const answers = CLOSING_WORK_KEYS.map(key =>
+  const answers = CLOSING_WORK_FIELDS.map(key =>
     createAnswer(t(`reportDocument.closingWork.${key}`), closingWork[key], texts),
   );
   return createRow(

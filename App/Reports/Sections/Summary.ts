@@ -1,20 +1,19 @@
 import {TAP_STATUSES, type StatusCounts} from '../../Models/TapStatus';
 import {createRow, createStack, createText, type Box, type Paragraph} from '../Layout/Boxes';
 import {CONTENT_WIDTH_PX, type ColorName} from '../Layout/Styles';
-import type {ReportData} from '../ReportData';
+import {NOT_PASSED_STATUSES, type ReportData} from '../ReportData';
 import type {ReportTexts} from '../ReportTexts';
 import {createLabel} from './TableParts';
 
 const FRAME_PADDING_PX = 18;
 const FRAME_COLUMN = {widthPx: CONTENT_WIDTH_PX - FRAME_PADDING_PX, indentPx: FRAME_PADDING_PX};
 const COUNT_COLUMN = {widthPx: 132, indentPx: FRAME_PADDING_PX};
-const OPEN_STATUSES = ['failed', 'skipped', 'pending'] as const;
 
 export function createSummary({counts}: ReportData, texts: ReportTexts): Box {
   const {t} = texts;
   const isFullyDisinfected = counts.total > 0 && counts.passed === counts.total;
-  const openColor = counts.failed > 0 ? 'failed' : 'skipped';
-  const color: ColorName = isFullyDisinfected ? 'passed' : openColor;
+  const incompleteColor = counts.failed > 0 ? 'failed' : 'skipped';
+  const color: ColorName = isFullyDisinfected ? 'passed' : incompleteColor;
   const verdict = isFullyDisinfected
     ? t('reportDocument.summary.complete')
     : t('reportDocument.summary.incomplete');
@@ -54,7 +53,7 @@ function formatSummaryLine(counts: StatusCounts, {t}: ReportTexts): string {
   }
   return [
     t('reportDocument.summary.passed', {count: counts.total, passedCount: counts.passed}),
-    ...OPEN_STATUSES.filter(status => counts[status] > 0).map(status =>
+    ...NOT_PASSED_STATUSES.filter(status => counts[status] > 0).map(status =>
       t(`reportDocument.summary.${status}`, {count: counts[status]}),
     ),
   ].join(' ');
