@@ -24,10 +24,10 @@ FIELDS_BY_ENTITY: dict[str, Record] = {
     },
     "contact": {
         "projectId": PARENT_ID,
-        "name": "Erika Brandt",
+        "name": "Front office",
         "role": "Caretaker",
         "phone": None,
-        "email": "brandt@example.com",
+        "email": "office@example.com",
         "sortIndex": 1,
     },
     "location": {
@@ -65,7 +65,7 @@ FIELDS_BY_ENTITY: dict[str, Record] = {
         "probeFirmware": "1.4.2",
         "probeSerial": "A1029",
         "phoneName": "Site phone",
-        "technicianName": "Jonas Weber",
+        "technicianName": "Site technician",
         "isSimulated": False,
         "utcOffsetMinutes": 60,
         "sortTimestamp": "2025-03-04T08:15:31.000Z",
@@ -85,7 +85,7 @@ FIELDS_BY_ENTITY: dict[str, Record] = {
         "resultsHash": "9f2c",
         "language": "de",
     },
-    "profile": {"displayName": "Jonas Weber", "company": "Weber Sanitär", "logoKey": None},
+    "profile": {"displayName": "Site technician", "company": "Example Sanitär", "logoKey": None},
 }
 
 

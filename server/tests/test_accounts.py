@@ -18,7 +18,7 @@ PROTECTED_ROUTES = [
 ]
 
 
-def register(client, email, password=PASSWORD):
+def post_registration(client, email, password=PASSWORD):
     return client.post("/auth/register", json={"email": email, "password": password})
 
 
@@ -27,18 +27,18 @@ def fail_logins(account, failure_count):
 
 
 def test_registration_returns_a_session(client):
-    response = register(client, create_email())
+    response = post_registration(client, create_email())
 
     assert response.status_code == 201
     assert response.json().keys() == {"token", "userId"}
 
 
 def test_registration_refuses_a_taken_address_in_any_case(client, account):
-    assert register(client, account.email.upper()).status_code == 409
+    assert post_registration(client, account.email.upper()).status_code == 409
 
 
 def test_registration_refuses_a_malformed_address(client):
-    response = register(client, "office")
+    response = post_registration(client, "office")
 
     assert response.status_code == 422
     assert response.json()["detail"][0]["loc"] == ["body", "email"]
@@ -46,21 +46,21 @@ def test_registration_refuses_a_malformed_address(client):
 
 @pytest.mark.parametrize("password", ["a" * 8, "ü" * 36])
 def test_registration_accepts_a_password_at_the_limit(client, password):
-    assert register(client, create_email(), password).status_code == 201
+    assert post_registration(client, create_email(), password).status_code == 201
 
 
 @pytest.mark.parametrize(
     ("password", "expected_limit"), [("a" * 7, "8 characters"), ("ü" * 36 + "a", "72 bytes")]
 )
 def test_registration_names_the_password_limit(client, password, expected_limit):
-    response = register(client, create_email(), password)
+    response = post_registration(client, create_email(), password)
 
     assert response.status_code == 422
     assert expected_limit in response.text
 
 
 def test_validation_error_does_not_echo_the_password(client):
-    assert "secret" not in register(client, create_email(), "secret").text
+    assert "secret" not in post_registration(client, create_email(), "secret").text
 
 
 def test_login_trims_the_address_and_ignores_its_case(client, account):
@@ -177,4 +177,4 @@ def test_deletion_removes_the_files(account, settings):
 def test_address_can_register_again_after_deletion(client, account):
     account.delete()
 
-    assert register(client, account.email).status_code == 201
+    assert post_registration(client, account.email).status_code == 201

@@ -17,7 +17,7 @@ def open_socket(server):
 
 
 @contextmanager
-def subscribe(server, account):
+def subscribe_to_signals(server, account):
     with open_socket(server) as socket:
         socket.send(json.dumps({"token": account.token}))
         assert receive_message(socket) == {"type": "ready"}
@@ -37,7 +37,7 @@ def receive_close_code(socket):
 
 def assert_no_signal_was_sent(server, socket, account, other_account):
     # Notifications are ordered, so once a later one has arrived, an earlier one has too.
-    with subscribe(server, other_account) as other_socket:
+    with subscribe_to_signals(server, other_account) as other_socket:
         other_account.push(build_record("tap"))
         assert receive_message(other_socket) == CHANGED
     account.delete()
@@ -46,7 +46,10 @@ def assert_no_signal_was_sent(server, socket, account, other_account):
 
 # `account` pushes through the in-process app, so each signal has to cross processes.
 def test_each_push_signals_every_device_of_the_owner(server, account):
-    with subscribe(server, account) as phone, subscribe(server, account) as tablet:
+    with (
+        subscribe_to_signals(server, account) as phone,
+        subscribe_to_signals(server, account) as tablet,
+    ):
         for _ in range(2):
             account.push(build_record("tap"))
 
@@ -54,7 +57,7 @@ def test_each_push_signals_every_device_of_the_owner(server, account):
 
 
 def test_push_of_another_owner_sends_no_signal(server, account, other_account):
-    with subscribe(server, account) as socket:
+    with subscribe_to_signals(server, account) as socket:
         other_account.push(build_record("tap"))
 
         assert_no_signal_was_sent(server, socket, account, other_account)
@@ -62,7 +65,7 @@ def test_push_of_another_owner_sends_no_signal(server, account, other_account):
 
 def test_push_that_applies_nothing_sends_no_signal(server, account, other_account):
     tap = build_record("tap")
-    with subscribe(server, account) as socket:
+    with subscribe_to_signals(server, account) as socket:
         account.push(tap)
         assert receive_message(socket) == CHANGED
 
@@ -84,7 +87,7 @@ def test_bad_first_message_closes_with_4401(server, message):
 def test_password_reset_closes_the_sockets_of_earlier_tokens(server, client, account, mailer):
     client.post("/auth/password-reset/request", json={"email": account.email})
     code = mailer.get_last_code(account.email)
-    with subscribe(server, account) as socket:
+    with subscribe_to_signals(server, account) as socket:
         client.post(
             "/auth/password-reset/confirm",
             json={"email": account.email, "code": code, "password": "a new password"},
@@ -98,15 +101,15 @@ def test_missing_token_closes_with_4408(client, monkeypatch):
 
     with (
         client.websocket_connect("/sync/live") as socket,
-        pytest.raises(WebSocketDisconnect) as end,
+        pytest.raises(WebSocketDisconnect) as closure,
     ):
         socket.receive_json()
 
-    assert end.value.code == 4408
+    assert closure.value.code == 4408
 
 
 def test_lost_listen_connection_is_followed_by_a_signal(server, account, database):
-    with subscribe(server, account) as socket:
+    with subscribe_to_signals(server, account) as socket:
         database.execute(
             "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
             "WHERE datname = current_database() AND query LIKE 'LISTEN %'"
