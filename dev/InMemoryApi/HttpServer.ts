@@ -13,19 +13,19 @@ export function createHttpServer(api: InMemoryApiServer): Server {
       response.setHeader('Access-Control-Allow-Origin', origin);
       response.setHeader('Access-Control-Allow-Headers', 'authorization, content-type');
     }
-    const answer = await answerRequest(api, request).catch((error: unknown) => ({
+    const apiResponse = await handleHttpRequest(api, request).catch((error: unknown) => ({
       status: 422,
       body: {detail: String(error)},
     }));
-    if (answer) {
-      sendAnswer(response, answer);
+    if (apiResponse) {
+      sendResponse(response, apiResponse);
     } else {
       response.destroy();
     }
   });
 }
 
-async function answerRequest(
+async function handleHttpRequest(
   api: InMemoryApiServer,
   request: IncomingMessage,
 ): Promise<ApiResponse | null> {
@@ -54,7 +54,7 @@ async function readBody(request: IncomingMessage): Promise<unknown> {
   return Buffer.from(await file.arrayBuffer());
 }
 
-function sendAnswer(response: ServerResponse, {status, body}: ApiResponse): void {
+function sendResponse(response: ServerResponse, {status, body}: ApiResponse): void {
   const isFile = Buffer.isBuffer(body);
   response.writeHead(status, {
     'Content-Type': isFile ? 'application/octet-stream' : 'application/json',

@@ -10,10 +10,10 @@ export type ProbeScript = {
 
 export type ProbeScriptId = keyof typeof PROBE_SCRIPTS;
 
-const SPEC_WARM_UP_C = [60, 65, 70];
-const SPEC_HOT_C = 72;
-/** The second at which the specification's scripts have logged for 90 s. */
-const FAULT_SECOND = SPEC_WARM_UP_C.length - 1 + 90;
+const BASELINE_WARM_UP_C = [60, 65, 70];
+const BASELINE_PLATEAU_C = 72;
+/** The second at which a run on the baseline readings has logged for 90 s. */
+const FAULT_SECOND = BASELINE_WARM_UP_C.length - 1 + 90;
 const SILENCE_DURATION_S = 6;
 const OUT_OF_RANGE_DURATION_S = 20;
 
@@ -32,17 +32,18 @@ export const PROBE_SCRIPTS = {
   pass: {
     label: '60, 65, 70.0, then 72',
     expectedResult: 'Starts at the third reading and passes with 72.0 °C throughout.',
-    getStep: getSpecTempC,
+    getStep: getBaselineTempC,
   },
   belowThreshold: {
     label: '69.5 °C at 90 s',
     expectedResult: 'Fails after 1:30, below the threshold.',
-    getStep: second => (second === FAULT_SECOND ? 69.5 : getSpecTempC(second)),
+    getStep: second => (second === FAULT_SECOND ? 69.5 : getBaselineTempC(second)),
   },
   silence: {
     label: '6 s of silence at 90 s',
     expectedResult: 'Fails halfway with a lost signal.',
-    getStep: second => (isInFault(second, SILENCE_DURATION_S) ? 'silence' : getSpecTempC(second)),
+    getStep: second =>
+      isInFault(second, SILENCE_DURATION_S) ? 'silence' : getBaselineTempC(second),
   },
   slowCrossing: {
     label: 'Slow crossing of 70.0',
@@ -59,12 +60,12 @@ export const PROBE_SCRIPTS = {
     label: 'Disconnect at 90 s',
     expectedResult: 'Fails with a lost signal; the probe is back in range after 20 s.',
     getStep: second =>
-      isInFault(second, OUT_OF_RANGE_DURATION_S) ? 'outOfRange' : getSpecTempC(second),
+      isInFault(second, OUT_OF_RANGE_DURATION_S) ? 'outOfRange' : getBaselineTempC(second),
   },
   sensorError: {
     label: 'Sensor unplugged at 90 s',
     expectedResult: 'Sends its error value from then on; fails with a lost signal.',
-    getStep: second => (second >= FAULT_SECOND ? NaN : getSpecTempC(second)),
+    getStep: second => (second >= FAULT_SECOND ? NaN : getBaselineTempC(second)),
   },
 } satisfies Record<string, ProbeScript>;
 
@@ -72,8 +73,8 @@ export function getRoomTempC(second: number): number {
   return ROOM_C + 0.1 * Math.sin(second / 7);
 }
 
-function getSpecTempC(second: number): number {
-  return SPEC_WARM_UP_C[second] ?? SPEC_HOT_C;
+function getBaselineTempC(second: number): number {
+  return BASELINE_WARM_UP_C[second] ?? BASELINE_PLATEAU_C;
 }
 
 function isInFault(second: number, durationS: number): boolean {

@@ -37,7 +37,7 @@ function servePrinter({middlewares, httpServer}: ViteDevServer | PreviewServer):
     }
   }
 
-  async function answerRequest(request: IncomingMessage, response: ServerResponse) {
+  async function handlePrintRequest(request: IncomingMessage, response: ServerResponse) {
     const html = await readText(request);
     browserPromise ??= launchBrowser();
     const pdf = await printHtml(await browserPromise, html);
@@ -47,7 +47,7 @@ function servePrinter({middlewares, httpServer}: ViteDevServer | PreviewServer):
   middlewares.use(PRINT_PATH, (request, response, next) => {
     // This content type needs a CORS preflight, so other sites cannot use the printer.
     if (request.method === 'POST' && request.headers['content-type'] === PRINT_CONTENT_TYPE) {
-      answerRequest(request, response).catch(next);
+      handlePrintRequest(request, response).catch(next);
     } else {
       next();
     }
