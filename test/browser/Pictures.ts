@@ -9,7 +9,7 @@ export async function pickFiles(button: Locator, files: PictureFile[]) {
   await (await fileChooser).setFiles(files);
 }
 
-/** A picture of `text` on a plain ground. */
+/** A picture of `text` on a solid background. */
 export async function drawPicture(
   page: Page,
   options: {text: string; width: number; height: number; format: 'jpeg' | 'png'},

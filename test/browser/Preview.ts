@@ -30,12 +30,17 @@ export async function openSignedOut(page: Page) {
   await page.waitForFunction(() => window.preview?.store.getState().session.status === 'signedOut');
 }
 
-/** Opens the app offline with a stored session, so it needs no account on the server. */
-export async function openSignedIn(page: Page) {
+/** Takes effect when the page next loads. */
+export async function storeTestSession(page: Page) {
   await page.addInitScript(
     ([key, session]) => localStorage.setItem(key, session),
     [SESSION_STORAGE_KEY, JSON.stringify(TEST_SESSION)],
   );
+}
+
+/** Opens the app offline with a stored session, so it needs no account on the server. */
+export async function openSignedIn(page: Page) {
+  await storeTestSession(page);
   await page.goto('/app.html?offline');
   await page.waitForFunction(() => window.preview?.store.getState().session.status === 'signedIn');
 }
@@ -52,6 +57,14 @@ export async function seedProject(page: Page, options?: SampleOptions) {
   const sample = buildSampleProject(options);
   await seedRecords(page, createSampleInserts(sample));
   return sample;
+}
+
+export async function dispatchAction(page: Page, action: {type: string}) {
+  await page.evaluate(value => window.preview.store.dispatch(value), action);
+}
+
+export async function setOnline(page: Page, isOnline: boolean) {
+  await page.evaluate(value => window.preview.phone.setOnline(value), isOnline);
 }
 
 /** Matches a button by its whole label, or by a pattern. */

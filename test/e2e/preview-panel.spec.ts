@@ -1,15 +1,10 @@
 import type {Page} from '@playwright/test';
 
-import {SESSION_STORAGE_KEY} from '../../dev/preview/Services/BrowserStorage';
-import {expect, test} from '../browser/Preview';
-import {TEST_SESSION} from '../support/TestSession';
+import {expect, storeTestSession, test} from '../browser/Preview';
 
 async function openDeviceBesidePanel(page: Page) {
   await page.route('**/sync/**', route => route.abort());
-  await page.addInitScript(
-    ([key, session]) => localStorage.setItem(key, session),
-    [SESSION_STORAGE_KEY, JSON.stringify(TEST_SESSION)],
-  );
+  await storeTestSession(page);
   await page.goto('/');
   const app = page.frameLocator('iframe');
   await app.getByRole('button', {name: 'Probe: No probe'}).click();

@@ -1,7 +1,16 @@
 import type {Page} from '@playwright/test';
 
 import {createUniqueEmail, signIn, signUp} from '../browser/Account';
-import {expect, getButton, navigateTo, openSignedOut, seedProject, test} from '../browser/Preview';
+import {pickFiles} from '../browser/Pictures';
+import {
+  expect,
+  getButton,
+  navigateTo,
+  openSignedOut,
+  seedProject,
+  setOnline,
+  test,
+} from '../browser/Preview';
 import {connectProbeFromWizard, measureTap} from '../browser/Wizard';
 
 /** `page` is the site's phone, and `office` a second browser profile with the same account. */
@@ -19,15 +28,11 @@ const syncTest = test.extend<{office: Page}>({
   },
 });
 
-function setOnline(page: Page, isOnline: boolean) {
-  return page.evaluate(value => window.preview.phone.setOnline(value), isOnline);
-}
-
 async function addLibraryPhoto(page: Page) {
   const buffer = await page.screenshot({type: 'jpeg'});
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Library').click();
-  await (await fileChooser).setFiles({name: 'photo.jpg', mimeType: 'image/jpeg', buffer});
+  await pickFiles(getButton(page, 'Library'), [
+    {name: 'photo.jpg', mimeType: 'image/jpeg', buffer},
+  ]);
   await expect(getButton(page, 'Photo 1 of 1')).toBeVisible();
 }
 

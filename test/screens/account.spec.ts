@@ -5,6 +5,7 @@ import {createUniqueEmail, TEST_PASSWORD} from '../browser/Account';
 import {captureScreen} from '../browser/captureScreen';
 import {drawPicture, pickFiles} from '../browser/Pictures';
 import {
+  dispatchAction,
   expect,
   getButton,
   navigateTo,
@@ -16,10 +17,6 @@ import {
 
 function getField(page: Page, label: string) {
   return page.getByLabel(label, {exact: true}).filter({visible: true});
-}
-
-function dispatch(page: Page, action: {type: string}) {
-  return page.evaluate(value => window.preview.store.dispatch(value), action);
 }
 
 test('sign-in and password reset', async ({page, t}) => {
@@ -79,12 +76,12 @@ test('settings and profile', async ({page, t}) => {
 test('expired session and failure', async ({page, t}) => {
   await openSignedIn(page);
   await navigateTo(page, 'Settings');
-  await dispatch(page, SessionActions.expired());
+  await dispatchAction(page, SessionActions.expired());
   await captureScreen(page, 'account-12-expired');
 
   await getButton(page, t('signIn.later')).click();
   await captureScreen(page, 'account-13-settings-expired');
 
-  await dispatch(page, SessionActions.failed());
+  await dispatchAction(page, SessionActions.failed());
   await captureScreen(page, 'account-14-failure');
 });

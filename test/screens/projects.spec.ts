@@ -7,7 +7,14 @@ import {SyncActions} from '../../App/Stores/Sync/Actions';
 import {INITIAL_SYNC_STATE} from '../../App/Stores/Sync/InitialState';
 import {SAMPLE_START_MS} from '../../dev/SampleData/SampleProject';
 import {captureScreen} from '../browser/captureScreen';
-import {getButton, openSignedIn, seedProject, seedRecords, test} from '../browser/Preview';
+import {
+  dispatchAction,
+  getButton,
+  openSignedIn,
+  seedProject,
+  seedRecords,
+  test,
+} from '../browser/Preview';
 
 const LONG_NAME = 'Seniorenresidenz und Pflegezentrum Am Alten Wasserturm, Bauabschnitt II';
 const COMPLETED = {status: 'completed', completedAt: SAMPLE_START_MS} as const;
@@ -19,10 +26,6 @@ function repeatStatus(status: TapStatus, count: number): TapStatus[] {
 async function selectMenuItem(page: Page, menuLabel: string, itemLabel: string) {
   await getButton(page, menuLabel).click();
   await page.getByRole('menuitem', {name: itemLabel, exact: true}).click();
-}
-
-async function dispatchAction(page: Page, action: {type: string}) {
-  await page.evaluate(plainAction => window.preview.store.dispatch(plainAction), action);
 }
 
 async function seedCareHome(page: Page) {

@@ -12,6 +12,7 @@ import {
   openSignedIn,
   seedProject,
   seedRecords,
+  setOnline,
   test,
 } from '../browser/Preview';
 import {buildRecord} from '../contract/Records';
@@ -41,17 +42,13 @@ async function openWithInMemoryServer(page: Page) {
   return {server, account};
 }
 
-function goOnline(page: Page) {
-  return page.evaluate(() => window.preview.phone.setOnline(true));
-}
-
 test('the summary in Settings', async ({page, t}) => {
   const {server} = await openWithInMemoryServer(page);
   await seedProject(page, {tapCount: 12});
   await navigateTo(page, 'Settings');
   await captureScreen(page, 'sync-offline');
 
-  await goOnline(page);
+  await setOnline(page, true);
   await expect(page.getByText(t('syncSummary.phase.synced'))).toBeVisible();
   await captureScreen(page, 'sync-synced');
 
@@ -61,10 +58,10 @@ test('the summary in Settings', async ({page, t}) => {
   await captureScreen(page, 'sync-wrong-clock');
 
   await page.clock.setSystemTime(Date.now());
-  await goOnline(page);
+  await setOnline(page, true);
   await expect(page.getByText(t('syncSummary.clockAhead'))).toBeHidden();
   server.switches.forcedStatus = 503;
-  await goOnline(page);
+  await setOnline(page, true);
   await expect(page.getByText(t('syncSummary.phase.serverError'))).toBeVisible();
   await captureScreen(page, 'sync-server-error');
 });
@@ -73,7 +70,7 @@ test('the first sync', async ({page, t}) => {
   const {server, account} = await openWithInMemoryServer(page);
   account.pushRecords(Array.from({length: 5000}, () => encodeRecord(buildRecord('tap'))));
   server.switches.delayMs = 2000;
-  await goOnline(page);
+  await setOnline(page, true);
   await expect(page.getByText(t('syncBanner.received', {count: 1000}))).toBeVisible();
   server.switches.delayMs = 6000;
   await captureScreen(page, 'sync-first');
@@ -85,7 +82,7 @@ test('the first sync', async ({page, t}) => {
 
 test('failed items and hidden runs', async ({page, t}) => {
   const {server} = await openWithInMemoryServer(page);
-  await goOnline(page);
+  await setOnline(page, true);
   await page.waitForFunction(() => window.preview.store.getState().sync.status.lastSyncAt);
   const {project} = await seedProject(page, {
     project: {name: LONG_NAME},
@@ -94,7 +91,7 @@ test('failed items and hidden runs', async ({page, t}) => {
   });
   await seedRecords(page, [createDelete('project', project.id)]);
   server.switches.forcedStatus = 422;
-  await goOnline(page);
+  await setOnline(page, true);
   const failedItemsRow = getButton(page, t('syncSummary.failedItems', {count: 6}));
   await expect(failedItemsRow).toBeVisible();
   await page.waitForFunction(() => !window.preview.store.getState().sync.isSyncing);
