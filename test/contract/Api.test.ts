@@ -25,27 +25,31 @@ describe.each([
   let client: ApiClient;
   let account: Account;
 
-  async function register(email = `${randomUUID()}@example.com`): Promise<Account> {
+  async function createAccount(email = `${randomUUID()}@example.com`): Promise<Account> {
     return {email, ...(await client.post('/auth/register', {email, password: PASSWORD})).data};
   }
 
-  async function push(...records: SyncedRecord[]) {
+  async function pushAndGetResults(...records: SyncedRecord[]) {
     return (await pushRecords(client, account.token, records.map(encodeRecord))).results;
   }
 
-  async function pull({since = null as string | null, limit = 1000, token = account.token} = {}) {
+  async function pullPage({
+    since = null as string | null,
+    limit = 1000,
+    token = account.token,
+  } = {}) {
     const page = await pullRecords(client, token, {since, limit});
     return {...page, records: decodeRecords(page.records)};
   }
 
-  async function upload(): Promise<string> {
+  async function uploadJpeg(): Promise<string> {
     const form = new FormData();
     form.append('file', new Blob([JPEG_BYTES]), 'photo.jpg');
     const headers = createAuthorizationHeader(account.token);
     return (await client.post('/media', form, {headers})).data.remoteKey;
   }
 
-  function download(remoteKey: string, token = account.token) {
+  function downloadFile(remoteKey: string, token = account.token) {
     const headers = createAuthorizationHeader(token);
     return client.get(`/media/${remoteKey}`, {headers, responseType: 'arraybuffer'});
   }
@@ -57,7 +61,7 @@ describe.each([
   });
   afterAll(() => server.stop());
   beforeEach(async () => {
-    account = await register();
+    account = await createAccount();
   });
 
   describe('accounts', () => {
@@ -71,7 +75,7 @@ describe.each([
     });
 
     it('answers 409 for an address that is taken', async () => {
-      await expect(register(account.email.toUpperCase())).rejects.toMatchObject({status: 409});
+      await expect(createAccount(account.email.toUpperCase())).rejects.toMatchObject({status: 409});
     });
 
     it('signs in whatever the case of the address and the spaces around it', async () => {
@@ -92,10 +96,10 @@ describe.each([
     });
 
     it.each([
-      ['push', () => push()],
-      ['pull', () => pull()],
-      ['upload', () => upload()],
-      ['download', () => download('a'.repeat(64))],
+      ['push', () => pushAndGetResults()],
+      ['pull', () => pullPage()],
+      ['upload', () => uploadJpeg()],
+      ['download', () => downloadFile('a'.repeat(64))],
     ])('answers a %s with 401 for an invalid token', async (_route, sendRequest) => {
       account.token = 'invalid';
 
@@ -107,8 +111,8 @@ describe.each([
     it.each(ENTITIES)('stores a %s so that a pull returns it unchanged', async entity => {
       const record = buildRecord(entity, {id: account.userId});
 
-      expect(await push(record)).toMatchObject([{id: record.id, status: 'applied'}]);
-      expect((await pull()).records).toEqual([record]);
+      expect(await pushAndGetResults(record)).toMatchObject([{id: record.id, status: 'applied'}]);
+      expect((await pullPage()).records).toEqual([record]);
     });
 
     it('answers an empty push with its time', async () => {
@@ -120,18 +124,22 @@ describe.each([
     it('replaces a record with a later version', async () => {
       const record = buildRecord('tap');
       const laterVersion = {...record, label: 'B', deleted: true, updatedAt: TIME_MS + 1};
-      await push(record);
+      await pushAndGetResults(record);
 
-      await push(laterVersion);
+      await pushAndGetResults(laterVersion);
 
-      expect((await pull()).records).toEqual([laterVersion]);
+      expect((await pullPage()).records).toEqual([laterVersion]);
     });
 
     it.each([0, -1])('answers stale for a version that is %d ms later', async differenceMs => {
       const record = buildRecord('tap');
-      await push(record);
+      await pushAndGetResults(record);
 
-      const results = await push({...record, label: 'B', updatedAt: TIME_MS + differenceMs});
+      const results = await pushAndGetResults({
+        ...record,
+        label: 'B',
+        updatedAt: TIME_MS + differenceMs,
+      });
 
       expect(results).toMatchObject([{status: 'stale', record: encodeRecord(record)}]);
     });
@@ -139,17 +147,17 @@ describe.each([
     it('changes only the deletion of a stored run', async () => {
       const run = buildRecord('run');
       const deletion = {deleted: true, updatedAt: TIME_MS + 1};
-      await push(run);
+      await pushAndGetResults(run);
 
-      await push({...run, ...deletion, result: 'passed', failReason: null});
+      await pushAndGetResults({...run, ...deletion, result: 'passed', failReason: null});
 
-      expect((await pull()).records).toEqual([{...run, ...deletion}]);
+      expect((await pullPage()).records).toEqual([{...run, ...deletion}]);
     });
 
     it('rejects only the record that is too far ahead', async () => {
       const aheadRecord = buildRecord('tap', {updatedAt: Date.now() + 10 * 60_000});
 
-      expect(await push(aheadRecord, buildRecord('tap'))).toMatchObject([
+      expect(await pushAndGetResults(aheadRecord, buildRecord('tap'))).toMatchObject([
         {status: 'rejected', errorCode: 'clockSkew'},
         {status: 'applied'},
       ]);
@@ -169,45 +177,45 @@ describe.each([
   describe('pull', () => {
     it('returns pages in the order of the push', async () => {
       const records = [buildRecord('run'), buildRecord('tap'), buildRecord('project')];
-      await push(...records);
+      await pushAndGetResults(...records);
 
-      const firstPage = await pull({limit: 2});
-      const secondPage = await pull({limit: 2, since: firstPage.nextCursor});
+      const firstPage = await pullPage({limit: 2});
+      const secondPage = await pullPage({limit: 2, since: firstPage.nextCursor});
 
       expect([...firstPage.records, ...secondPage.records]).toEqual(records);
       expect([firstPage.hasMore, secondPage.hasMore]).toEqual([true, false]);
     });
 
     it('returns a record that arrives late with an early updatedAt', async () => {
-      await push(buildRecord('tap'));
-      const {nextCursor} = await pull();
+      await pushAndGetResults(buildRecord('tap'));
+      const {nextCursor} = await pullPage();
       const lateRecord = buildRecord('tap', {updatedAt: TIME_MS - 86_400_000});
 
-      await push(lateRecord);
+      await pushAndGetResults(lateRecord);
 
-      expect((await pull({since: nextCursor})).records).toEqual([lateRecord]);
+      expect((await pullPage({since: nextCursor})).records).toEqual([lateRecord]);
     });
 
     it("returns none of another account's records", async () => {
-      await push(buildRecord('tap'));
+      await pushAndGetResults(buildRecord('tap'));
 
-      expect((await pull(await register())).records).toEqual([]);
+      expect((await pullPage(await createAccount())).records).toEqual([]);
     });
   });
 
   describe('media', () => {
     it('returns the uploaded bytes', async () => {
-      expect((await download(await upload())).data).toEqual(JPEG_BYTES);
+      expect((await downloadFile(await uploadJpeg())).data).toEqual(JPEG_BYTES);
     });
 
     it('gives the same bytes the same key', async () => {
-      expect(await upload()).toBe(await upload());
+      expect(await uploadJpeg()).toBe(await uploadJpeg());
     });
 
     it("answers 404 for another account's key", async () => {
-      const {token} = await register();
+      const {token} = await createAccount();
 
-      await expect(download(await upload(), token)).rejects.toMatchObject({status: 404});
+      await expect(downloadFile(await uploadJpeg(), token)).rejects.toMatchObject({status: 404});
     });
   });
 });

@@ -4,11 +4,10 @@ import {getReportPath, getThumbnailPath} from '../../App/Models/MediaPaths';
 import {createUpdate} from '../../App/Models/RecordChange';
 import {advanceTime, press} from '../support/Interactions';
 import {openReportPage} from '../support/Pages/ReportPage';
+import {applyPulledChanges, markPullIncomplete} from '../support/PulledChanges';
 import {buildPhotos, buildReportSample, SAMPLE_PROFILE} from '../support/ReportSamples';
 import {createTestDevice, TEST_NOW_MS} from '../support/TestApp';
 import {TEST_SESSION} from '../support/TestSession';
-
-const MARK_PULL_INCOMPLETE = {sql: 'UPDATE syncState SET isPullIncomplete = 1'};
 
 function buildSampleWithPulledPhoto() {
   const sample = buildReportSample();
@@ -80,7 +79,7 @@ describe('Generate PDF', () => {
     page.services.pdfGenerator.durationMs = 1000;
     await press('Generate PDF');
 
-    await page.pullChanges([createUpdate('run', page.sample.runs[0].id, {deleted: true})]);
+    await applyPulledChanges(page, [createUpdate('run', page.sample.runs[0].id, {deleted: true})]);
     await advanceTime(1000);
 
     expect(screen.getByText('Outdated')).toBeVisible();
@@ -88,7 +87,7 @@ describe('Generate PDF', () => {
 
   it('waits and says why while a pull is incomplete', async () => {
     const device = await createTestDevice();
-    await device.database.sql.executeBatch([MARK_PULL_INCOMPLETE]);
+    await markPullIncomplete(device.database);
 
     await openReportPage(buildReportSample(), device);
 
@@ -98,7 +97,7 @@ describe('Generate PDF', () => {
 
   it('saves nothing when a pull begins just before the press', async () => {
     const page = await openReportPage();
-    await page.database.sql.executeBatch([MARK_PULL_INCOMPLETE]);
+    await markPullIncomplete(page.database);
 
     await press('Generate PDF');
 

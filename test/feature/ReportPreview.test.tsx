@@ -6,6 +6,7 @@ import {FakePhone} from '../../dev/Fakes/FakePhone';
 import {FakePdfView} from '../support/Fakes/FakePdf';
 import {advanceTime, press} from '../support/Interactions';
 import {openReportPage} from '../support/Pages/ReportPage';
+import {applyPulledChanges} from '../support/PulledChanges';
 import {buildReportSample} from '../support/ReportSamples';
 import {createTestDevice} from '../support/TestApp';
 import {TEST_SESSION} from '../support/TestSession';
@@ -55,7 +56,9 @@ describe('report preview', () => {
   it('shows a pulled change', async () => {
     const page = await openReportPage();
 
-    await page.pullChanges([createUpdate('tap', page.sample.taps[0].id, {label: 'Basin left'})]);
+    await applyPulledChanges(page, [
+      createUpdate('tap', page.sample.taps[0].id, {label: 'Basin left'}),
+    ]);
 
     expect(page.getViewedPages()[1]).toContain('Basin left');
   });
@@ -63,7 +66,7 @@ describe('report preview', () => {
   it('does not print again after a pull that leaves the pages unchanged', async () => {
     const page = await openReportPage();
 
-    await page.pullChanges([]);
+    await applyPulledChanges(page, []);
 
     expect(page.services.pdfGenerator.printCount).toBe(1);
   });

@@ -4,6 +4,7 @@ import {createUpdate} from '../../App/Models/RecordChange';
 import {FakePdfView} from '../support/Fakes/FakePdf';
 import {advanceTime, press} from '../support/Interactions';
 import {openReportPage} from '../support/Pages/ReportPage';
+import {applyPulledChanges} from '../support/PulledChanges';
 
 const REPORT_ROW = /2 of 2 taps passed/;
 
@@ -16,7 +17,7 @@ async function openWithReport() {
 
 async function openWithOutdatedReport() {
   const page = await openWithReport();
-  await page.pullChanges([createUpdate('run', page.sample.runs[0].id, {deleted: true})]);
+  await applyPulledChanges(page, [createUpdate('run', page.sample.runs[0].id, {deleted: true})]);
   return page;
 }
 
@@ -40,7 +41,7 @@ describe('saved PDFs', () => {
   it('opens a PDF after the document directory has moved', async () => {
     const page = await openWithReport();
     page.services.fileStore.documentUri = 'file:///moved';
-    await page.pullChanges([]);
+    await applyPulledChanges(page, []);
 
     await press(REPORT_ROW);
 
@@ -58,7 +59,7 @@ describe('saved PDFs', () => {
 
   it('explains a PDF that is not downloaded yet', async () => {
     const page = await openWithReport();
-    await page.pullChanges([createUpdate('report', page.report.id, {fileUri: null})]);
+    await applyPulledChanges(page, [createUpdate('report', page.report.id, {fileUri: null})]);
 
     await press(REPORT_ROW);
 
@@ -67,7 +68,9 @@ describe('saved PDFs', () => {
 
   it('opens and shares the PDF of an archived project', async () => {
     const page = await openWithReport();
-    await page.pullChanges([createUpdate('project', page.sample.project.id, {status: 'archived'})]);
+    await applyPulledChanges(page, [
+      createUpdate('project', page.sample.project.id, {status: 'archived'}),
+    ]);
 
     await press(REPORT_ROW);
     await press('Share');

@@ -6,7 +6,8 @@ import type {Tap} from '../../App/Models/Records';
 import {SAMPLE_START_MS} from '../../dev/SampleData/SampleProject';
 import {buildSampleRun} from '../../dev/SampleData/SampleRuns';
 import {press, typeText} from '../support/Interactions';
-import {applyPulledChanges, openTapEditor, tapEditorPage} from '../support/Pages/TapEditorPage';
+import {openTapEditor, tapEditorPage} from '../support/Pages/TapEditorPage';
+import {applyPulledChanges} from '../support/PulledChanges';
 import {createTestDevice, startApp} from '../support/TestApp';
 import {seedProject} from '../support/TestDatabase';
 
@@ -224,7 +225,7 @@ describe('starting a run', () => {
 });
 
 describe('the history', () => {
-  it('lists every attempt, newest first', async () => {
+  async function openTapWithRetry() {
     const {app, tap} = await openTapEditor({statuses: ['failed']});
     const retry = buildSampleRun({
       id: 'retry',
@@ -234,12 +235,25 @@ describe('the history', () => {
       result: 'passed',
       startedWaitAt: SAMPLE_START_MS + 600_000,
     });
-
     await applyPulledChanges(app, [createInsert('run', retry)]);
+  }
+
+  it('lists every attempt, newest first', async () => {
+    await openTapWithRetry();
 
     const headings = screen.getAllByText(/^Attempt/).map(heading => heading.props.children);
     expect(headings).toEqual(['Attempt 2', 'Attempt 1']);
+  });
+
+  it('draws a curve for each attempt', async () => {
+    await openTapWithRetry();
+
     expect(screen.getAllByLabelText(/^Temperature curve/)).toHaveLength(2);
+  });
+
+  it('gives the tap the status of its latest attempt', async () => {
+    await openTapWithRetry();
+
     expect(screen.getByTestId('tap-status')).toHaveTextContent(/Passed/);
   });
 

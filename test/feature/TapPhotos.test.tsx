@@ -4,8 +4,9 @@ import {getThumbnailPath} from '../../App/Models/MediaPaths';
 import {createInsert, createUpdate} from '../../App/Models/RecordChange';
 import {DAMAGED_IMAGE} from '../support/Fakes/FakeMedia';
 import {advanceTime, press, typeText} from '../support/Interactions';
-import {applyPulledChanges, openTapEditor, tapEditorPage} from '../support/Pages/TapEditorPage';
+import {openTapEditor, tapEditorPage} from '../support/Pages/TapEditorPage';
 import {passTap, startOnChecklist} from '../support/Pages/WizardPage';
+import {applyPulledChanges} from '../support/PulledChanges';
 import {startApp, TEST_NOW_MS, type TestApp} from '../support/TestApp';
 import {TEST_SESSION} from '../support/TestSession';
 
@@ -75,13 +76,21 @@ describe('the camera', () => {
     expect(screen.getByRole('button', {name: 'Choose from library'})).toBeOnTheScreen();
   });
 
-  it('keeps the picture for another try, and no file, when the write fails', async () => {
+  it('keeps the picture for a retry when the write fails', async () => {
     const {app} = await openTapEditor();
     app.services.sqlDriver.isStorageFull = true;
 
     await tapEditorPage.takePhoto();
 
     expect(screen.getByRole('button', {name: 'Use photo'})).toBeEnabled();
+  });
+
+  it('leaves no file when the write fails', async () => {
+    const {app} = await openTapEditor();
+    app.services.sqlDriver.isStorageFull = true;
+
+    await tapEditorPage.takePhoto();
+
     expect(app.services.fileStore.files.size).toBe(0);
   });
 });

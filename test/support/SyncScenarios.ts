@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
 import {getPhotoPath} from '../../App/Models/MediaPaths';
-import {createDelete, createInsert} from '../../App/Models/RecordChange';
+import {createDelete, createInsert, createUpdate} from '../../App/Models/RecordChange';
 import type {Photo, Tap} from '../../App/Models/Records';
 import type {ApiRecord} from '../../App/Services/SyncApi';
 import type {ApiRequest} from '../../dev/InMemoryApi/InMemoryApiServer';
@@ -56,6 +56,10 @@ export async function addPhoto(device: SyncDevice, tapId: string, content = 'pho
   device.services.fileStore.files.set(localUri, Buffer.from(content));
   await device.write(createInsert('photo', {...photo, uploadState: 'pending'} satisfies Photo));
   return photo;
+}
+
+export function createTapRename(tapId: string, label = 'Renamed') {
+  return createUpdate('tap', tapId, {label});
 }
 
 export function createProjectDeletes({project, locations, taps, runs, skips}: SampleProject) {

@@ -9,7 +9,7 @@ import {
   projectDetailPage,
 } from '../../support/Pages/ProjectDetailPage';
 import {getFieldError} from '../../support/Pages/ProjectEditorPage';
-import {applyPulledChanges} from '../../support/Pages/TapEditorPage';
+import {applyPulledChanges} from '../../support/PulledChanges';
 
 async function enterRange(first: string, last: string, options?: SampleOptions) {
   const opened = await openSampleProject(options);

@@ -7,8 +7,8 @@ import {
   openSampleProject,
   projectDetailPage as page,
 } from '../../support/Pages/ProjectDetailPage';
-import {markPullIncomplete, projectsPage} from '../../support/Pages/ProjectsPage';
-import {applyPulledChanges} from '../../support/Pages/TapEditorPage';
+import {projectsPage} from '../../support/Pages/ProjectsPage';
+import {applyPulledChanges, markPullIncomplete} from '../../support/PulledChanges';
 import {createTestDevice, startApp} from '../../support/TestApp';
 import {seedProject} from '../../support/TestDatabase';
 

@@ -6,7 +6,7 @@ import {createInsert, createUpdate} from '../../../App/Models/RecordChange';
 import {advanceTime, press, typeText} from '../../support/Interactions';
 import {openSampleProject, projectDetailPage} from '../../support/Pages/ProjectDetailPage';
 import {getFieldError, startNewProject} from '../../support/Pages/ProjectEditorPage';
-import {applyPulledChanges} from '../../support/Pages/TapEditorPage';
+import {applyPulledChanges} from '../../support/PulledChanges';
 
 const CONTACT = {
   id: 'contact-1',

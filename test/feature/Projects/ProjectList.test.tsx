@@ -5,8 +5,8 @@ import {createUpdate} from '../../../App/Models/RecordChange';
 import type {SampleOptions} from '../../../dev/SampleData/SampleProject';
 import {advanceTime, press, typeText} from '../../support/Interactions';
 import {COMPLETED_SAMPLE, projectDetailPage} from '../../support/Pages/ProjectDetailPage';
-import {markPullIncomplete, projectsPage} from '../../support/Pages/ProjectsPage';
-import {applyPulledChanges} from '../../support/Pages/TapEditorPage';
+import {projectsPage} from '../../support/Pages/ProjectsPage';
+import {applyPulledChanges, markPullIncomplete} from '../../support/PulledChanges';
 import {createTestDevice, startApp} from '../../support/TestApp';
 import {seedProject} from '../../support/TestDatabase';
 

@@ -8,8 +8,8 @@ import {press, selectMenuItem, typeText} from '../../support/Interactions';
 import {streamReadings} from '../../support/Pages/ProbePage';
 import {openSampleProject, projectDetailPage as page} from '../../support/Pages/ProjectDetailPage';
 import {projectsPage} from '../../support/Pages/ProjectsPage';
-import {applyPulledChanges} from '../../support/Pages/TapEditorPage';
 import {repeatReading, startMeasuring, startOnProject} from '../../support/Pages/WizardPage';
+import {applyPulledChanges} from '../../support/PulledChanges';
 
 const PATH = ['Section A', 'Floor 1', 'Room 101'];
 

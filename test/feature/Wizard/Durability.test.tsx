@@ -1,8 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 
-import {writeRecords} from '../../../App/Database/WriteRecords';
 import {createDelete, createUpdate} from '../../../App/Models/RecordChange';
-import {RecordActions} from '../../../App/Stores/Records/Actions';
 import {advanceTime, press} from '../../support/Interactions';
 import {streamReadings} from '../../support/Pages/ProbePage';
 import {
@@ -13,6 +11,7 @@ import {
   startOnLogging,
   startOnWaiting,
 } from '../../support/Pages/WizardPage';
+import {applyPulledChanges} from '../../support/PulledChanges';
 import {createTestDevice, startApp, type TestApp} from '../../support/TestApp';
 
 /** Starts a new app on the files as they are now, with no chance for the old one to write. */
@@ -63,6 +62,7 @@ describe('the background', () => {
     act(() => services.phone.setForeground(false));
     await advanceTime(30_000);
     act(() => services.phone.setForeground(true));
+    await advanceTime(0);
 
     expect(screen.getByText(/while the app was in the background/)).toBeOnTheScreen();
   });
@@ -151,8 +151,7 @@ it.each([
   ['deletes', (id: string) => createDelete('project', id)],
 ])('saves the run when another device %s the project meanwhile', async (_name, buildChange) => {
   const app = await startOnLogging();
-  await writeRecords(app.database, null, [buildChange(app.sample.project.id)]);
-  act(() => void app.store.dispatch(RecordActions.pulled()));
+  await applyPulledChanges(app, [buildChange(app.sample.project.id)]);
 
   await streamReadings(app, repeatReading(72, 180));
 

@@ -1,10 +1,8 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {selectRecord, selectRecords} from '../../../App/Database/SelectRecords';
-import {writeRecords} from '../../../App/Database/WriteRecords';
 import {createDelete} from '../../../App/Models/RecordChange';
-import {RecordActions} from '../../../App/Stores/Records/Actions';
-import {advanceTime, press, typeText} from '../../support/Interactions';
+import {press, typeText} from '../../support/Interactions';
 import {
   failTap,
   loadRuns,
@@ -13,6 +11,7 @@ import {
   startOnChecklist,
   startOnProject,
 } from '../../support/Pages/WizardPage';
+import {applyPulledChanges} from '../../support/PulledChanges';
 
 describe('order', () => {
   it('takes only the pending taps', async () => {
@@ -47,10 +46,8 @@ describe('order', () => {
   });
 
   it('leaves out a tap that was deleted meanwhile', async () => {
-    const {database, store, sample} = await startOnChecklist({tapCount: 3});
-    await writeRecords(database, sample.project.id, [createDelete('tap', sample.taps[1].id)]);
-    act(() => void store.dispatch(RecordActions.pulled()));
-    await advanceTime(0);
+    const app = await startOnChecklist({tapCount: 3});
+    await applyPulledChanges(app, [createDelete('tap', app.sample.taps[1].id)]);
 
     await press('Later');
 

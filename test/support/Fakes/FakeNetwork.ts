@@ -51,10 +51,6 @@ export class FakeNetwork {
     };
   }
 
-  getRequests(urlPrefix: string) {
-    return this.requests.filter(request => request.url.startsWith(urlPrefix));
-  }
-
   private async sendRequest(request: ApiRequest): Promise<ApiResponse> {
     if (!this.phone.isOnline) {
       throw new ApiError(null);

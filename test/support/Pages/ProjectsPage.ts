@@ -1,17 +1,11 @@
 import {screen} from '@testing-library/react-native';
 import escapeRegExp from 'lodash/escapeRegExp';
 
-import type {UserDatabase} from '../../../App/Database/UserDatabase';
 import {press, selectMenuItem} from '../Interactions';
 
 /** Matches the label of a project card or a tree row, which starts with its name. */
 export function matchRowName(name: string): RegExp {
   return new RegExp(`^${escapeRegExp(name)},`);
-}
-
-/** Call it before the app starts. */
-export function markPullIncomplete(database: UserDatabase) {
-  return database.sql.executeBatch([{sql: 'UPDATE syncState SET isPullIncomplete = 1'}]);
 }
 
 export const projectsPage = {

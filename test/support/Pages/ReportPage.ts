@@ -1,11 +1,8 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {selectRecords} from '../../../App/Database/SelectRecords';
 import {writeRecords} from '../../../App/Database/WriteRecords';
 import {getThumbnailPath} from '../../../App/Models/MediaPaths';
-import type {RecordChange} from '../../../App/Models/RecordChange';
-import {RecordActions} from '../../../App/Stores/Records/Actions';
-import {advanceTime} from '../Interactions';
 import {buildReportSample, createReportInserts, extractPageTexts} from '../ReportSamples';
 import {createTestDevice, startApp, type TestDevice} from '../TestApp';
 
@@ -37,12 +34,5 @@ export async function openReportPage(sample = buildReportSample(), givenDevice?:
     },
 
     listPdfPaths: () => [...fileStore.files.keys()].filter(path => path.endsWith('.pdf')),
-
-    /** Applies `changes` as if they had come from another device. */
-    async pullChanges(changes: RecordChange[]) {
-      await writeRecords(app.database, null, changes);
-      act(() => void app.store.dispatch(RecordActions.pulled()));
-      await advanceTime(0);
-    },
   };
 }

@@ -1,13 +1,8 @@
-import {act} from '@testing-library/react-native';
-
 import {selectRecord} from '../../../App/Database/SelectRecords';
 import {loadTapPhotos} from '../../../App/Database/TapRepository';
-import {writeRecords} from '../../../App/Database/WriteRecords';
-import type {RecordChange} from '../../../App/Models/RecordChange';
 import type {Tap} from '../../../App/Models/Records';
-import {RecordActions} from '../../../App/Stores/Records/Actions';
 import type {SampleOptions} from '../../../dev/SampleData/SampleProject';
-import {advanceTime, press, typeText} from '../Interactions';
+import {press, typeText} from '../Interactions';
 import {createTestDevice, startApp, type TestApp} from '../TestApp';
 import {seedProject} from '../TestDatabase';
 
@@ -25,15 +20,6 @@ export async function openTapEditor(options?: SampleOptions) {
     loadTap: () => selectRecord(device.database, 'tap', tap.id),
     loadPhotos: () => loadTapPhotos(device.database, tap.id),
   };
-}
-
-/** Changes the database behind the screens, as a sync does. */
-export async function applyPulledChanges(app: TestApp, changes: RecordChange[]) {
-  await writeRecords(app.database, null, changes);
-  act(() => {
-    app.store.dispatch(RecordActions.pulled());
-  });
-  await advanceTime(0);
 }
 
 export const tapEditorPage = {

@@ -20,8 +20,9 @@ const frozenClock = {...systemClock, getInstant: () => ({monotonicMs: 0, wallMs:
 async function createFixture(status: ProjectStatus = 'active') {
   const database = await createTestDatabase(frozenClock);
   const sample = await seedProject(database, {statuses: ['passed']});
-  const write = (...changes: RecordChange[]) => writeRecords(database, sample.project.id, changes);
-  await write(
+  const writeChanges = (...changes: RecordChange[]) =>
+    writeRecords(database, sample.project.id, changes);
+  await writeChanges(
     createInsert('run', {...sample.runs[0], id: 'running', result: 'running'}),
     createInsert('photo', {
       id: 'photo',
@@ -36,7 +37,7 @@ async function createFixture(status: ProjectStatus = 'active') {
   await database.sql.executeBatch(
     ['tap', 'photo'].map(table => ({sql: `UPDATE ${table} SET isUnsynced = 0`})),
   );
-  return {database, sample, write, tapId: sample.taps[0].id};
+  return {database, sample, writeChanges, tapId: sample.taps[0].id};
 }
 
 async function readSyncColumns(database: UserDatabase, entity: Entity, id: string) {
@@ -59,8 +60,8 @@ it('reads a run back as it was written', async () => {
 });
 
 it('marks an update as unsynced and later than the previous version', async () => {
-  const {database, write, tapId} = await createFixture();
-  await write(createUpdate('tap', tapId, {label: 'Basin'}));
+  const {database, writeChanges, tapId} = await createFixture();
+  await writeChanges(createUpdate('tap', tapId, {label: 'Basin'}));
   expect(await readSyncColumns(database, 'tap', tapId)).toEqual({
     updatedAt: NOW_MS + 1,
     isUnsynced: 1,
@@ -68,15 +69,15 @@ it('marks an update as unsynced and later than the previous version', async () =
 });
 
 it('stamps with the clock corrected by the server offset', async () => {
-  const {database, write, tapId} = await createFixture();
+  const {database, writeChanges, tapId} = await createFixture();
   await database.sql.executeBatch([{sql: 'UPDATE syncState SET clockOffsetMs = 60000'}]);
-  await write(createUpdate('tap', tapId, {label: 'Basin'}));
+  await writeChanges(createUpdate('tap', tapId, {label: 'Basin'}));
   expect((await readSyncColumns(database, 'tap', tapId)).updatedAt).toBe(NOW_MS + 60_000);
 });
 
 it('does not mark a change of local columns', async () => {
-  const {database, write} = await createFixture();
-  await write(createUpdate('photo', 'photo', {localUri: 'photo.jpg'}));
+  const {database, writeChanges} = await createFixture();
+  await writeChanges(createUpdate('photo', 'photo', {localUri: 'photo.jpg'}));
   expect(await readSyncColumns(database, 'photo', 'photo')).toEqual({
     updatedAt: NOW_MS,
     isUnsynced: 0,
@@ -84,17 +85,17 @@ it('does not mark a change of local columns', async () => {
 });
 
 it('applies nothing when one change fails', async () => {
-  const {database, sample, write, tapId} = await createFixture();
+  const {database, sample, writeChanges, tapId} = await createFixture();
   const duplicateInsert = createInsert('tap', sample.taps[0]);
   await expect(
-    write(createUpdate('tap', tapId, {label: 'Basin'}), duplicateInsert),
+    writeChanges(createUpdate('tap', tapId, {label: 'Basin'}), duplicateInsert),
   ).rejects.toThrow('UNIQUE');
   expect((await selectRecord(database, 'tap', tapId)).label).toBe('Washbasin');
 });
 
 it('leaves a finished run unchanged', async () => {
-  const {database, sample, write} = await createFixture();
-  await write(createUpdate('run', sample.runs[0].id, {result: 'failed'}));
+  const {database, sample, writeChanges} = await createFixture();
+  await writeChanges(createUpdate('run', sample.runs[0].id, {result: 'failed'}));
   expect((await selectRecord(database, 'run', sample.runs[0].id)).result).toBe('passed');
 });
 
@@ -105,8 +106,8 @@ describe('in an archived project', () => {
     ['a renamed project', ({project}) => createUpdate('project', project.id, {name: 'B'})],
     ['a deleted run', ({runs}) => createDelete('run', runs[0].id)],
   ])('refuses %s', async (_name, buildChange) => {
-    const {sample, write} = await createFixture('archived');
-    await expect(write(buildChange(sample))).rejects.toThrow(ArchivedProjectError);
+    const {sample, writeChanges} = await createFixture('archived');
+    await expect(writeChanges(buildChange(sample))).rejects.toThrow(ArchivedProjectError);
   });
 
   it.each<ChangeCase>([
@@ -118,15 +119,15 @@ describe('in an archived project', () => {
     ],
     ['the result of an earlier run', () => createUpdate('run', 'running', {result: 'passed'})],
   ])('accepts %s', async (_name, buildChange) => {
-    const {sample, write} = await createFixture('archived');
-    await expect(write(buildChange(sample))).resolves.toBeUndefined();
+    const {sample, writeChanges} = await createFixture('archived');
+    await expect(writeChanges(buildChange(sample))).resolves.toBeUndefined();
   });
 });
 
 describe('in a completed project', () => {
   it.each(STRUCTURE_CHANGES)('reopens the project on %s', async (_name, buildChange) => {
-    const {database, sample, write} = await createFixture('completed');
-    await write(buildChange(sample));
+    const {database, sample, writeChanges} = await createFixture('completed');
+    await writeChanges(buildChange(sample));
     expect(await selectRecord(database, 'project', sample.project.id)).toMatchObject({
       status: 'active',
       heaterReset: null,
@@ -134,8 +135,8 @@ describe('in a completed project', () => {
   });
 
   it('keeps the project completed on a note', async () => {
-    const {database, sample, write, tapId} = await createFixture('completed');
-    await write(createUpdate('tap', tapId, {notes: 'Note'}));
+    const {database, sample, writeChanges, tapId} = await createFixture('completed');
+    await writeChanges(createUpdate('tap', tapId, {notes: 'Note'}));
     expect((await selectRecord(database, 'project', sample.project.id)).status).toBe('completed');
   });
 });

@@ -8,7 +8,7 @@ import {
   PROBE_PROFILES,
 } from '../../../App/Models/ProbeProfiles';
 
-const fromHex = (hex: string) => Buffer.from(hex.replaceAll(' ', ''), 'hex');
+const parseHex = (hex: string) => Buffer.from(hex.replaceAll(' ', ''), 'hex');
 
 describe('decodeTemperature', () => {
   it.each([
@@ -21,7 +21,7 @@ describe('decodeTemperature', () => {
     ['environmentalSensing', '0cfe', -5],
     ['etiBlueTherm', '00009142', 72.5],
   ] as const)('decodes %s %s as %d °C', (profileId, hex, expectedC) => {
-    expect(decodeTemperature(profileId, fromHex(hex))).toBe(expectedC);
+    expect(decodeTemperature(profileId, parseHex(hex))).toBe(expectedC);
   });
 
   it.each([
@@ -34,7 +34,7 @@ describe('decodeTemperature', () => {
     ['etiBlueTherm', 'ffffffff'],
     ['etiBlueTherm', '0000807f'],
   ] as const)('returns null for the %s error value %s', (profileId, hex) => {
-    expect(decodeTemperature(profileId, fromHex(hex))).toBeNull();
+    expect(decodeTemperature(profileId, parseHex(hex))).toBeNull();
   });
 
   it.each([
@@ -45,7 +45,7 @@ describe('decodeTemperature', () => {
     ['environmentalSensing', '59'],
     ['etiBlueTherm', '000091'],
   ] as const)('returns null for the truncated %s payload "%s"', (profileId, hex) => {
-    expect(decodeTemperature(profileId, fromHex(hex))).toBeNull();
+    expect(decodeTemperature(profileId, parseHex(hex))).toBeNull();
   });
 
   it.each(PROBE_PROFILES)('gives null or a finite number for any $id payload', ({id}) => {
@@ -59,7 +59,7 @@ describe('decodeTemperature', () => {
 });
 
 it('encodes no interval into settings that are too short to hold one', () => {
-  expect(encodeInterval({byteOffset: 1}, fromHex('0005'))).toBeNull();
+  expect(encodeInterval({byteOffset: 1}, parseHex('0005'))).toBeNull();
 });
 
 it.each([
@@ -68,7 +68,7 @@ it.each([
   ['ff', null],
   ['', null],
 ])('decodes the battery level "%s" as %s', (hex, expectedPct) => {
-  expect(decodeBatteryPct(fromHex(hex))).toBe(expectedPct);
+  expect(decodeBatteryPct(parseHex(hex))).toBe(expectedPct);
 });
 
 it.each(['utf8', 'latin1'] as const)('decodes a text in %s', encoding => {

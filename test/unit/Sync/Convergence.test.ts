@@ -58,24 +58,24 @@ type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : nev
 type Fault = typeof faultArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
 /** What the users did, to compare with what the devices hold in the end. */
-type Ledger = {runs: Run[]; deletedRunIds: Set<string>};
+type RunHistory = {runs: Run[]; deletedRunIds: Set<string>};
 
 function createFaultyLink(faults: Fault[]): Interceptor {
   let requestCount = 0;
   return async (_request, forward) => {
     const {kind, latencyMs} = faults[requestCount++ % faults.length] as Fault;
-    const wait = () => new Promise(resolve => setTimeout(resolve, latencyMs));
-    await wait();
+    const waitForLatency = () => new Promise(resolve => setTimeout(resolve, latencyMs));
+    await waitForLatency();
     if (kind === 'dropRequest' || kind === 'serverError') {
       return kind === 'dropRequest' ? null : {status: 503, body: {}};
     }
     const response = await forward();
-    await wait();
+    await waitForLatency();
     return kind === 'loseResponse' ? null : response;
   };
 }
 
-async function applyStep(device: SyncDevice, {action, choice}: Step, ledger: Ledger) {
+async function applyStep(device: SyncDevice, {action, choice}: Step, runHistory: RunHistory) {
   const {phone} = device.services;
   const hiddenTap = device.status.hiddenTaps[0];
   const taps = await selectRecords(device.database, 'tap', '1 ORDER BY sortIndex, label');
@@ -89,7 +89,7 @@ async function applyStep(device: SyncDevice, {action, choice}: Step, ledger: Led
   } else if (action === 'restore' && hiddenTap) {
     device.store.dispatch(SyncActions.restoreTap(hiddenTap, () => undefined));
   } else if (tap) {
-    await editTap(device, tap, {action, choice}, ledger);
+    await editTap(device, tap, {action, choice}, runHistory);
   }
 }
 
@@ -97,7 +97,7 @@ async function editTap(
   device: SyncDevice,
   tap: Tap,
   {action, choice}: Pick<Step, 'action' | 'choice'>,
-  ledger: Ledger,
+  runHistory: RunHistory,
 ) {
   if (action === 'rename') {
     await device.write(createUpdate('tap', tap.id, {label: `Tap ${choice}`}));
@@ -105,14 +105,14 @@ async function editTap(
     await device.write(createInsert('tap', {...tap, id: crypto.randomUUID(), sortIndex: choice}));
   } else if (action === 'deleteTap') {
     const runs = await selectRecords(device.database, 'run', 'tapId = ?', [tap.id]);
-    runs.forEach(run => ledger.deletedRunIds.add(run.id));
+    runs.forEach(run => runHistory.deletedRunIds.add(run.id));
     await device.write(
       createDelete('tap', tap.id),
       ...runs.map(run => createDelete('run', run.id)),
     );
   } else if (action === 'pass' || action === 'fail') {
     const run = buildRun(tap.id, action === 'pass' ? 'passed' : 'failed');
-    ledger.runs.push(run);
+    runHistory.runs.push(run);
     await device.write(createInsert('run', run));
   } else if (action === 'skip') {
     await device.write(createInsert('skip', buildSkip(tap.id)));
@@ -125,12 +125,12 @@ async function runScenario(steps: Step[], faults: Fault[]) {
   jest.clearAllTimers();
   const {server, site, office} = await startSyncedDevices();
   const devices = [site, office, await SyncDevice.start(server)];
-  const ledger: Ledger = {runs: [], deletedRunIds: new Set()};
+  const runHistory: RunHistory = {runs: [], deletedRunIds: new Set()};
   const faultyLink = createFaultyLink(faults);
   devices.forEach(device => (device.network.intercept = faultyLink));
 
   for (const step of steps) {
-    await applyStep(devices[step.deviceIndex] as SyncDevice, step, ledger);
+    await applyStep(devices[step.deviceIndex] as SyncDevice, step, runHistory);
     await waitForSync(step.pauseMs);
   }
 
@@ -142,7 +142,7 @@ async function runScenario(steps: Step[], faults: Fault[]) {
     }
   }
   await waitForSync(3 * MAX_BACKOFF_MS);
-  return {devices, ledger};
+  return {devices, runHistory};
 }
 
 function loadAllRows({database}: SyncDevice) {
@@ -167,13 +167,13 @@ it('converges on three devices and loses no finished run, whatever the network d
     fc.array(stepArbitrary, {minLength: 20, maxLength: 60, size: 'max'}),
     fc.array(faultArbitrary, {minLength: 10, maxLength: 30}),
     async (steps, faults) => {
-      const {devices, ledger} = await runScenario(steps, faults);
+      const {devices, runHistory} = await runScenario(steps, faults);
 
       const expectedRows = await loadAllRows(devices[0] as SyncDevice);
       for (const device of devices) {
         expect(await loadAllRows(device)).toEqual(expectedRows);
         expect(device.status).toMatchObject({waitingCount: 0, downloadCount: 0, failedItems: []});
-        for (const run of ledger.runs.filter(({id}) => !ledger.deletedRunIds.has(id))) {
+        for (const run of runHistory.runs.filter(({id}) => !runHistory.deletedRunIds.has(id))) {
           await expectRunIsKept(device, run);
         }
       }

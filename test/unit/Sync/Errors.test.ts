@@ -1,4 +1,4 @@
-import {createInsert, createUpdate} from '../../../App/Models/RecordChange';
+import {createInsert} from '../../../App/Models/RecordChange';
 import {getRecordKey} from '../../../App/Models/SyncRecords';
 import {SessionActions} from '../../../App/Stores/Session/Actions';
 import {selectIsSessionExpired} from '../../../App/Stores/Session/Selectors';
@@ -10,15 +10,14 @@ import {waitForSync, type SyncDevice} from '../../support/SyncDevice';
 import {
   buildRun,
   containsRecord,
+  createTapRename,
   failRequests,
   getPushedRecords,
+  installFakeTimers,
   isBatch,
   startSyncedDevices,
-  installFakeTimers,
 } from '../../support/SyncScenarios';
 import {TEST_SESSION} from '../../support/TestSession';
-
-const rename = (tapId: string, label = 'Renamed') => createUpdate('tap', tapId, {label});
 
 installFakeTimers();
 
@@ -26,7 +25,7 @@ describe('temporary errors', () => {
   it.each([null, 408, 429, 500, 503])('retries after status %s', async status => {
     const {site, office, tap} = await startSyncedDevices();
     site.network.intercept = failRequests(status);
-    await site.write(rename(tap.id));
+    await site.write(createTapRename(tap.id));
     await waitForSync();
 
     site.network.intercept = forwardRequest;
@@ -52,7 +51,7 @@ describe('temporary errors', () => {
     const {site, tap} = await startSyncedDevices();
     site.network.intercept = failRequests(503);
 
-    await site.write(rename(tap.id));
+    await site.write(createTapRename(tap.id));
     await waitForSync(60_000);
 
     expect(site.network.requests.length).toBeLessThanOrEqual(6);
@@ -62,7 +61,7 @@ describe('temporary errors', () => {
     const {site, tap} = await startSyncedDevices();
     site.network.intercept = () => new Promise(() => undefined);
 
-    await site.write(rename(tap.id));
+    await site.write(createTapRename(tap.id));
     await waitForSync(16_500);
 
     expect(selectSyncPhase(site.store.getState())).toBe('unreachable');
@@ -88,7 +87,7 @@ describe('temporary errors', () => {
     const {site, tap} = await startSyncedDevices();
     site.network.intercept = async () => ({status: 200, body: '<html>Welcome</html>'});
 
-    await site.write(rename(tap.id));
+    await site.write(createTapRename(tap.id));
     await waitForSync();
 
     expect(site.status).toMatchObject({waitingCount: 1, failedItems: []});
@@ -117,7 +116,7 @@ describe('401', () => {
     const devices = await startSyncedDevices();
     const {server, account, site, tap} = devices;
     await site.setOnline(false);
-    await site.write(rename(tap.id));
+    await site.write(createTapRename(tap.id));
     server.accountsByToken.set('new-token', account);
     site.network.intercept = failRequests(401, request => request.token !== 'new-token');
     await site.setOnline(true);
@@ -173,7 +172,7 @@ describe('refused items', () => {
     const devices = await startSyncedDevices({tapCount: 7});
     const {site, sample, tap} = devices;
     site.network.intercept = createInterceptor(tap.id);
-    await site.write(...sample.taps.map(({id}) => rename(id)));
+    await site.write(...sample.taps.map(({id}) => createTapRename(id)));
     await waitForSync();
     return devices;
   }
@@ -215,7 +214,7 @@ describe('refused items', () => {
         device.store.dispatch(SyncActions.retryItem(getRecordKey({entity: 'tap', id}))),
     ],
     ['"Sync now"', (device: SyncDevice) => device.store.dispatch(SyncActions.syncNow())],
-    ['an edit', (device: SyncDevice, id: string) => device.write(rename(id, 'Corrected'))],
+    ['an edit', (device: SyncDevice, id: string) => device.write(createTapRename(id, 'Corrected'))],
   ])('sends a marked record again after %s', async (_trigger, trigger) => {
     const {site, tap} = await startWithRefusedTap();
     site.network.intercept = forwardRequest;

@@ -1,4 +1,4 @@
-import {createDelete, createInsert, createUpdate} from '../../../App/Models/RecordChange';
+import {createDelete, createInsert} from '../../../App/Models/RecordChange';
 import type {ApiRecord} from '../../../App/Services/SyncApi';
 import {selectIsPullIncomplete, selectSyncPhase} from '../../../App/Stores/Sync/Selectors';
 import {forwardRequest} from '../../support/Fakes/FakeNetwork';
@@ -6,18 +6,17 @@ import {SyncDevice, waitForSync} from '../../support/SyncDevice';
 import {
   buildRun,
   buildSkip,
+  createTapRename,
   failRequests,
+  installFakeTimers,
   interruptOnce,
   isBatch,
   isPull,
   startSyncedDevices,
-  installFakeTimers,
 } from '../../support/SyncScenarios';
 
 const HOUR_MS = 3_600_000;
 const PAGED_TAP_COUNT = 1400;
-
-const rename = (tapId: string, label: string) => createUpdate('tap', tapId, {label});
 
 installFakeTimers();
 
@@ -59,9 +58,11 @@ describe('push and pull', () => {
 
   it('pushes a record again that changed during its request', async () => {
     const {site, office, tap} = await startSyncedDevices();
-    site.network.intercept = interruptOnce(isBatch, () => site.write(rename(tap.id, 'Second')));
+    site.network.intercept = interruptOnce(isBatch, () =>
+      site.write(createTapRename(tap.id, 'Second')),
+    );
 
-    await site.write(rename(tap.id, 'First'));
+    await site.write(createTapRename(tap.id, 'First'));
     await waitForSync();
 
     expect(await office.loadRecord('tap', tap.id)).toMatchObject({label: 'Second'});
@@ -69,9 +70,11 @@ describe('push and pull', () => {
 
   it('keeps a local edit that is made while a pull is in progress', async () => {
     const {site, office, tap} = await startSyncedDevices();
-    site.network.intercept = interruptOnce(isPull, () => site.write(rename(tap.id, 'Site')));
+    site.network.intercept = interruptOnce(isPull, () =>
+      site.write(createTapRename(tap.id, 'Site')),
+    );
 
-    await office.write(rename(tap.id, 'Office'));
+    await office.write(createTapRename(tap.id, 'Office'));
     await waitForSync();
 
     expect(await site.loadRecord('tap', tap.id)).toMatchObject({label: 'Site'});
@@ -104,9 +107,9 @@ describe('conflicts', () => {
     const {site, office, tap} = devices;
     await site.setOnline(false);
     await office.setOnline(false);
-    await site.write(rename(tap.id, 'Earlier'));
+    await site.write(createTapRename(tap.id, 'Earlier'));
     await waitForSync();
-    await office.write(rename(tap.id, 'Later'));
+    await office.write(createTapRename(tap.id, 'Later'));
 
     await devices[name].setOnline(true);
     await devices[name === 'site' ? 'office' : 'site'].setOnline(true);
@@ -118,8 +121,8 @@ describe('conflicts', () => {
   it('agrees on one of two edits with the same updatedAt', async () => {
     const {site, office, tap} = await startSyncedDevices();
 
-    await site.write(rename(tap.id, 'Site'));
-    await office.write(rename(tap.id, 'Office'));
+    await site.write(createTapRename(tap.id, 'Site'));
+    await office.write(createTapRename(tap.id, 'Office'));
     await waitForSync();
 
     expect(await site.loadRecord('tap', tap.id)).toEqual(await office.loadRecord('tap', tap.id));
@@ -133,7 +136,7 @@ describe('conflicts', () => {
     await site.setOnline(false);
     await site.write(createResult(tap.id));
     await waitForSync();
-    await office.write(rename(tap.id, 'Renamed'));
+    await office.write(createTapRename(tap.id, 'Renamed'));
 
     await site.setOnline(true);
 
@@ -149,7 +152,7 @@ describe('a wrong clock', () => {
     const {site, office, tap} = await startSyncedDevices();
     site.clockErrorMs = errorMs;
 
-    await site.write(rename(tap.id, 'Wrong clock'));
+    await site.write(createTapRename(tap.id, 'Wrong clock'));
     await waitForSync();
 
     expect(await office.loadRecord('tap', tap.id)).toMatchObject({label: 'Wrong clock'});
@@ -160,10 +163,10 @@ describe('a wrong clock', () => {
     const {site, office, tap} = await startSyncedDevices();
     site.network.intercept = interruptOnce(isBatch, () => {
       site.clockErrorMs = HOUR_MS;
-      return site.write(rename(tap.id, 'After the jump'));
+      return site.write(createTapRename(tap.id, 'After the jump'));
     });
 
-    await site.write(rename(tap.id, 'Before the jump'));
+    await site.write(createTapRename(tap.id, 'Before the jump'));
     await waitForSync();
 
     expect(await office.loadRecord('tap', tap.id)).toMatchObject({label: 'After the jump'});
@@ -222,7 +225,7 @@ describe('a paged pull', () => {
   it('does not advance the cursor past a page that could not be stored', async () => {
     const {site, office, tap} = await startSyncedDevices();
     site.services.sqlDriver.isStorageFull = true;
-    await office.write(rename(tap.id, 'Renamed'));
+    await office.write(createTapRename(tap.id, 'Renamed'));
     await waitForSync();
     const phaseWhileFull = selectSyncPhase(site.store.getState());
 

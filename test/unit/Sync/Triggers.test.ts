@@ -1,11 +1,14 @@
-import {createUpdate} from '../../../App/Models/RecordChange';
 import {SessionActions} from '../../../App/Stores/Session/Actions';
 import {SyncActions} from '../../../App/Stores/Sync/Actions';
 import {MAX_BACKOFF_MS} from '../../../App/Sync/Backoff';
 import {waitForSync, type SyncDevice} from '../../support/SyncDevice';
-import {isBatch, isPull, startSyncedDevices, installFakeTimers} from '../../support/SyncScenarios';
-
-const rename = (tapId: string, label = 'Renamed') => createUpdate('tap', tapId, {label});
+import {
+  createTapRename,
+  installFakeTimers,
+  isBatch,
+  isPull,
+  startSyncedDevices,
+} from '../../support/SyncScenarios';
 
 installFakeTimers();
 
@@ -37,7 +40,7 @@ describe('triggers', () => {
     const {site, sample} = await startSyncedDevices({tapCount: 4});
 
     for (const {id} of sample.taps) {
-      await site.write(rename(id));
+      await site.write(createTapRename(id));
       await waitForSync(200);
     }
     await waitForSync();
@@ -59,7 +62,7 @@ describe('triggers', () => {
 
   it('stops on sign-out', async () => {
     const {site, tap} = await startSyncedDevices();
-    await site.write(rename(tap.id));
+    await site.write(createTapRename(tap.id));
 
     site.store.dispatch(SessionActions.signOut(undefined, () => undefined));
     await waitForSync(MAX_BACKOFF_MS);
@@ -96,7 +99,7 @@ describe('the live socket', () => {
     site.network.isWebSocketBlocked = true;
     await site.setOnline(true);
 
-    await office.write(rename(tap.id));
+    await office.write(createTapRename(tap.id));
     await waitForSync(MAX_BACKOFF_MS);
 
     expect(await site.loadRecord('tap', tap.id)).toMatchObject({label: 'Renamed'});
