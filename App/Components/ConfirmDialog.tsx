@@ -13,35 +13,37 @@ export type ConfirmOptions = {
 
 type Props = ConfirmOptions & {onAnswer: (isConfirmed: boolean) => void};
 
-export function ConfirmDialog({
-  title,
-  message,
+export function ConfirmDialog(props: Props) {
+  return (
+    <Dialog
+      title={props.title}
+      message={props.message}
+      onDismiss={() => props.onAnswer(false)}
+      actions={<ConfirmButtons {...props} />}
+    />
+  );
+}
+
+export function ConfirmButtons({
   confirmLabel,
   cancelLabel,
   isDestructive,
   onAnswer,
-}: Props) {
+}: Omit<Props, 'title' | 'message'>) {
   const {t} = useTranslation();
   return (
-    <Dialog
-      title={title}
-      message={message}
-      onDismiss={() => onAnswer(false)}
-      actions={
-        <>
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'destructive' : 'primary'}
-            onPress={() => onAnswer(true)}
-          />
-          <Button
-            label={cancelLabel ?? t('common.cancel')}
-            variant="secondary"
-            onPress={() => onAnswer(false)}
-          />
-        </>
-      }
-    />
+    <>
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'destructive' : 'primary'}
+        onPress={() => onAnswer(true)}
+      />
+      <Button
+        label={cancelLabel ?? t('common.cancel')}
+        variant="secondary"
+        onPress={() => onAnswer(false)}
+      />
+    </>
   );
 }
 

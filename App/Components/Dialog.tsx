@@ -18,8 +18,8 @@ type Props = {
 };
 
 /**
- * Open while mounted. iOS presents one modal per parent, so a dialog that opens on top of another
- * must be rendered among its children.
+ * Open while mounted. Mount one at a time and change its props for a follow-up question: iOS
+ * presents one modal per parent, and unmounting nested modals can leave the outer one blocking touches.
  */
 export function Dialog({title, message, onDismiss, actions, children}: Props) {
   const insets = useSafeAreaInsets();

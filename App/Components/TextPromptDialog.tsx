@@ -10,7 +10,7 @@ import {Button} from './Button';
 import {ButtonRow} from './ButtonRow';
 import {Callout} from './Callout';
 import {Chip} from './Chip';
-import {ConfirmDialog, useDiscardOptions} from './ConfirmDialog';
+import {ConfirmButtons, useDiscardOptions} from './ConfirmDialog';
 import {Dialog} from './Dialog';
 import {FormField} from './FormField';
 
@@ -60,6 +60,23 @@ export function TextPromptDialog({
   });
   const cancel = () => (isDirty ? setIsConfirmingDiscard(true) : onClose());
 
+  // Both branches return a `Dialog`, so the native modal stays mounted. The form keeps the text.
+  if (isConfirmingDiscard) {
+    const resumeEditing = () => setIsConfirmingDiscard(false);
+    return (
+      <Dialog
+        title={discardOptions.title}
+        message={discardOptions.message}
+        onDismiss={resumeEditing}
+        actions={
+          <ConfirmButtons
+            {...discardOptions}
+            onAnswer={isConfirmed => (isConfirmed ? onClose() : resumeEditing())}
+          />
+        }
+      />
+    );
+  }
   return (
     <Dialog
       title={title}
@@ -94,12 +111,6 @@ export function TextPromptDialog({
         onSubmitEditing={isMultiline ? undefined : () => submit()}
       />
       {hasSaveFailed && <Callout tone="negative" message={t('errors.saveFailed')} />}
-      {isConfirmingDiscard && (
-        <ConfirmDialog
-          {...discardOptions}
-          onAnswer={isConfirmed => (isConfirmed ? onClose() : setIsConfirmingDiscard(false))}
-        />
-      )}
     </Dialog>
   );
 }
