@@ -1,7 +1,7 @@
 import {getElapsedMs, type Instant} from './Instant';
+import {MAX_READING_GAP_MS} from './RunStateMachine';
 
 export const MIN_BATTERY_PCT = 20;
-export const MAX_READING_AGE_MS = 5000;
 /** Android 12. Earlier versions guard Bluetooth scans with the location permission. */
 export const MIN_NEARBY_DEVICES_API_LEVEL = 31;
 const MIN_STRONG_RSSI_DBM = -65;
@@ -41,7 +41,7 @@ export function isBatteryLow({batteryPct}: Pick<ProbeDetails, 'batteryPct'>): bo
 }
 
 export function isReadingStale(readingTimestamp: Instant, now: Instant): boolean {
-  return getElapsedMs(readingTimestamp, now) > MAX_READING_AGE_MS;
+  return getElapsedMs(readingTimestamp, now) > MAX_READING_GAP_MS;
 }
 
 /** Probes pad their texts with NUL or spaces. The result is stored with each run and synced. */

@@ -62,7 +62,7 @@ function* runSession(services: Services, session: Session): Saga {
 function* startUserSagas(context: UserContext): Saga {
   yield* fork(runUserSagas, context);
   yield* fork(watchAccountDeletion, context);
-  yield* announceSession(context.session);
+  yield* dispatchSessionStarted(context.session);
 }
 
 /** Returns on sign-out or another user's sign-in. The same user's sign-in renews the token. */
@@ -73,11 +73,11 @@ function* waitForUserChange(context: UserContext): Saga {
       return;
     }
     context.session = session;
-    yield* announceSession(session);
+    yield* dispatchSessionStarted(session);
   }
 }
 
-function* announceSession({userId, email}: Session): Saga {
+function* dispatchSessionStarted({userId, email}: Session): Saga {
   yield* put(SessionActions.started({userId, email}));
 }
 

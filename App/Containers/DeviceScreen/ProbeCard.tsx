@@ -12,8 +12,7 @@ import {useAppSelector} from '../../Stores/Hooks';
 import {
   selectConnectionStatus,
   selectConnectedProbe,
-  selectHasSensorError,
-  selectIsReadingStale,
+  selectCurrentTempC,
   selectLiveTempC,
 } from '../../Stores/Probe/Selectors';
 import {Colors, CommonStyles} from '../../Theme';
@@ -45,7 +44,7 @@ export function ProbeCard({name}: {name: string}) {
       </View>
       {probe ? (
         <>
-          <LiveTemperature />
+          <ProbeTemperature />
           <Divider />
           <ProbeStatistics probe={probe} />
         </>
@@ -61,13 +60,11 @@ export function ProbeCard({name}: {name: string}) {
   );
 }
 
-function LiveTemperature() {
+function ProbeTemperature() {
   const {t} = useTranslation();
   const {formatDecimal} = useFormatter();
   const tempC = useAppSelector(selectLiveTempC);
-  const isStale = useAppSelector(selectIsReadingStale);
-  const hasSensorError = useAppSelector(selectHasSensorError);
-  const isCurrent = tempC !== null && !isStale && !hasSensorError;
+  const isCurrent = useAppSelector(selectCurrentTempC) !== null;
 
   return (
     <View accessible style={styles.cardBody}>

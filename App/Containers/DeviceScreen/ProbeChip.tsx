@@ -10,7 +10,7 @@ import {
   selectBluetoothStatus,
   selectConnectedProbe,
   selectConnectionStatus,
-  selectLiveTempC,
+  selectCurrentTempC,
 } from '../../Stores/Probe/Selectors';
 import {Colors} from '../../Theme';
 import type {Navigation} from '../Root/Routes';
@@ -30,7 +30,7 @@ export function ProbeChip() {
   const {formatTemperature} = useFormatter();
   const navigation = useNavigation<Navigation>();
   const probe = useAppSelector(selectConnectedProbe);
-  const tempC = useAppSelector(selectLiveTempC);
+  const tempC = useAppSelector(selectCurrentTempC);
   const connectionStatus = useAppSelector(selectConnectionStatus);
   const isPoweredOff = useAppSelector(selectBluetoothStatus) === 'poweredOff';
 

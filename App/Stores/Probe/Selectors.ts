@@ -21,6 +21,12 @@ export const selectLiveTimestamp = (state: RootState) => state.probe.liveTimesta
 export const selectIsReadingStale = (state: RootState) => state.probe.isStale;
 export const selectHasSensorError = (state: RootState) => state.probe.hasSensorError;
 
+/** Null while the probe is disconnected, stale or reports a sensor error. */
+export const selectCurrentTempC = (state: RootState) =>
+  selectConnectedProbe(state) && !selectIsReadingStale(state) && !selectHasSensorError(state)
+    ? selectLiveTempC(state)
+    : null;
+
 /** The probe that is connected, or that the app is connecting or reconnecting to. */
 export const selectCurrentProbe = (state: RootState) =>
   selectConnectedProbe(state) ??
