@@ -7,21 +7,19 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const PURE = ['Models', 'Helpers'];
-const PRESENTATION = [...PURE, 'Assets', 'Theme', 'Localization', 'Services/Views.ts'];
+const PRESENTATION = ['Models', 'Assets', 'Theme', 'Localization', 'Services/Views.ts'];
 
 /** What each directory of App/ may import from App/, besides itself. */
 const ALLOWED_IMPORTS = {
-  Models: ['Helpers'],
-  Helpers: ['Models'],
+  Models: [],
   Theme: [],
-  Localization: PURE,
-  Reports: [...PURE, 'Localization'],
-  Services: [...PURE, 'Config'],
-  Database: [...PURE, 'Services'],
-  Sync: [...PURE, 'Database', 'Services'],
-  Stores: PURE,
-  Sagas: [...PURE, 'Localization', 'Reports', 'Database', 'Sync', 'Services', 'Stores'],
+  Localization: ['Models'],
+  Reports: ['Models', 'Localization'],
+  Services: ['Models', 'Config'],
+  Database: ['Models', 'Services'],
+  Sync: ['Models', 'Database', 'Services'],
+  Stores: ['Models'],
+  Sagas: ['Models', 'Localization', 'Reports', 'Database', 'Sync', 'Services', 'Stores'],
   Components: PRESENTATION,
   Containers: [...PRESENTATION, 'Components', 'Stores'],
 };

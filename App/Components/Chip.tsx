@@ -10,17 +10,15 @@ type Props = {
   icon?: IconName;
   /** Set it to make the chip one of a choice. */
   isSelected?: boolean;
-  isDisabled?: boolean;
 };
 
-export function Chip({label, onPress, icon, isSelected, isDisabled}: Props) {
+export function Chip({label, onPress, icon, isSelected}: Props) {
   const color = isSelected ? Colors.onHeader : Colors.header;
   return (
     <Pressable
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-label={label}
       aria-checked={isSelected}
-      disabled={isDisabled}
       onPress={() => onPress()}
       style={({pressed}) => [
         styles.chip,

@@ -3,7 +3,7 @@ import {createContext, useCallback, useContext, useState, type ReactNode} from '
 import {ConfirmDialog, type ConfirmOptions} from './ConfirmDialog';
 
 type Confirm = (options: ConfirmOptions) => Promise<boolean>;
-type Question = {options: ConfirmOptions; resolve: (isConfirmed: boolean) => void};
+type PendingConfirmation = {options: ConfirmOptions; resolve: (isConfirmed: boolean) => void};
 
 const ConfirmContext = createContext<Confirm>(() =>
   Promise.reject(new Error('useConfirm needs a ConfirmProvider')),
@@ -15,20 +15,20 @@ export function useConfirm(): Confirm {
 }
 
 export function ConfirmProvider({children}: {children: ReactNode}) {
-  const [question, setQuestion] = useState<Question | null>(null);
+  const [pending, setPending] = useState<PendingConfirmation | null>(null);
   const confirm = useCallback<Confirm>(
-    options => new Promise(resolve => setQuestion({options, resolve})),
+    options => new Promise(resolve => setPending({options, resolve})),
     [],
   );
   return (
     <ConfirmContext value={confirm}>
       {children}
-      {question && (
+      {pending && (
         <ConfirmDialog
-          {...question.options}
+          {...pending.options}
           onAnswer={isConfirmed => {
-            setQuestion(null);
-            question.resolve(isConfirmed);
+            setPending(null);
+            pending.resolve(isConfirmed);
           }}
         />
       )}

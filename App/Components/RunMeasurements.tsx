@@ -7,7 +7,7 @@ import {Colors, CommonStyles} from '../Theme';
 import {Statistic} from './Statistic';
 import {TemperatureChart} from './TemperatureChart';
 
-export const CURVE_COLORS: Record<RunResult, string> = {
+const CURVE_COLORS: Record<RunResult, string> = {
   running: Colors.heat,
   passed: Colors.passed,
   failed: Colors.failed,

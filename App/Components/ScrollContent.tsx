@@ -1,11 +1,15 @@
-import type {ReactNode} from 'react';
+import type {ReactNode, Ref} from 'react';
 import {ScrollView} from 'react-native';
 
 import {CommonStyles} from '../Theme';
 
-export function ScrollContent({children}: {children: ReactNode}) {
+type Props = {children: ReactNode; ref?: Ref<ScrollView>; onLayout?: () => void};
+
+export function ScrollContent({children, ref, onLayout}: Props) {
   return (
     <ScrollView
+      ref={ref}
+      onLayout={onLayout}
       // The default also captures the first tap in a dialog among `children`, to close the keyboard.
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={CommonStyles.scrollContent}

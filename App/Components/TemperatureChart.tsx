@@ -24,8 +24,13 @@ const AXIS_TEXT = {
   fontFamily: SVG_FONT_FAMILY,
 };
 
-/** LineChart injects the scales `x` and `y` into its children. */
-type DecoratorProps = {x?: (timeMs: number) => number; y?: (tempC: number) => number};
+/** LineChart injects these into its children. */
+type DecoratorProps = {
+  x?: (timeMs: number) => number;
+  y?: (tempC: number) => number;
+  width?: number;
+  height?: number;
+};
 
 type Props = RunReadings & {color: string; style?: StyleProp<ViewStyle>};
 
@@ -63,7 +68,19 @@ export const TemperatureChart = memo(function TemperatureChart({
   );
 });
 
-function Axes({x, y, scale}: DecoratorProps & {belowChart: true; scale: ChartScale}) {
+type AxesProps = DecoratorProps & {belowChart: true; scale: ChartScale};
+
+// LineChart creates new scale functions for each reading, although the axes rarely change.
+function haveSameAxes(previous: AxesProps, next: AxesProps): boolean {
+  return (
+    previous.width === next.width &&
+    previous.height === next.height &&
+    previous.scale.minC === next.scale.minC &&
+    previous.scale.maxC === next.scale.maxC
+  );
+}
+
+const Axes = memo(function Axes({x, y, scale}: AxesProps) {
   if (!x || !y) {
     return null;
   }
@@ -101,7 +118,7 @@ function Axes({x, y, scale}: DecoratorProps & {belowChart: true; scale: ChartSca
       ))}
     </G>
   );
-}
+}, haveSameAxes);
 
 function EndMarker({
   x,

@@ -18,6 +18,9 @@ export async function openUserDatabase(
   return {sql, clock};
 }
 
+/** `getCorrectedNowMs` inside a statement. Takes the phone's wall clock as its one parameter. */
+export const CORRECTED_NOW_SQL = '? + (SELECT clockOffsetMs FROM syncState)';
+
 /** The phone's wall clock, corrected by its last known offset from the server's. */
 export async function getCorrectedNowMs({sql, clock}: UserDatabase): Promise<number> {
   const [row] = await sql.query<{clockOffsetMs: number}>('SELECT clockOffsetMs FROM syncState');

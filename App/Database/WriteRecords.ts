@@ -8,13 +8,13 @@ import {createUpdate, type RecordChange} from '../Models/RecordChange';
 import type {SqlStatement} from '../Services/SqlDatabase';
 import {encodeValue, getColumns} from './Columns';
 import {selectRecord} from './SelectRecords';
-import {getCorrectedNowMs, type UserDatabase} from './UserDatabase';
+import {CORRECTED_NOW_SQL, type UserDatabase} from './UserDatabase';
 
 /**
  * The path of every local write. In one transaction it applies `changes`, sets `updatedAt`, marks
  * the rows as unsynced and reopens a completed project whose structure or results change.
  *
- * @param projectId The project to which all changes belong; null for the profile.
+ * @param projectId The project to which all changes belong. Null skips the project rules.
  * @throws ArchivedProjectError
  */
 export async function writeRecords(
@@ -22,17 +22,17 @@ export async function writeRecords(
   projectId: string | null,
   changes: RecordChange[],
 ): Promise<void> {
-  const [project, nowMs] = await Promise.all([
-    projectId === null ? null : selectRecord(database, 'project', projectId),
-    getCorrectedNowMs(database),
-  ]);
-  if (project?.status === 'archived' && !isAllowedInArchive(changes)) {
+  // Most writes are a run's readings, to which no project rule applies.
+  const needsProject = projectId !== null && !isAllowedInArchive(changes);
+  const project = needsProject ? await selectRecord(database, 'project', projectId) : null;
+  if (project?.status === 'archived') {
     throw new ArchivedProjectError(project.id);
   }
   const reopening =
     project?.status === 'completed' && changes.some(reopensProject)
       ? [createUpdate('project', project.id, REOPENED_PROJECT_FIELDS)]
       : [];
+  const nowMs = Math.round(database.clock.getInstant().wallMs);
   await database.sql.executeBatch(
     [...reopening, ...changes].map(change =>
       change.type === 'insert' ? buildInsert(change, nowMs) : buildUpdate(change, nowMs),
@@ -44,7 +44,7 @@ function buildInsert({entity, fields}: RecordChange, nowMs: number): SqlStatemen
   const columns = Object.keys(getColumns(entity));
   return {
     sql: `INSERT INTO ${entity} (${columns.join(', ')}, updatedAt, deleted, isUnsynced)
-          VALUES (${'?, '.repeat(columns.length)}?, 0, 1)`,
+          VALUES (${'?, '.repeat(columns.length)}${CORRECTED_NOW_SQL}, 0, 1)`,
     parameters: [...columns.map(column => encodeValue(fields[column])), nowMs],
   };
 }
@@ -54,7 +54,7 @@ function buildUpdate({entity, id, fields}: RecordChange, nowMs: number): SqlStat
   const assignments = columns.map(column => `${column} = ?`);
   const parameters = columns.map(column => encodeValue(fields[column]));
   if (columns.some(column => getColumns(entity)[column] !== 'local')) {
-    assignments.push('updatedAt = MAX(?, updatedAt + 1)', 'isUnsynced = 1');
+    assignments.push(`updatedAt = MAX(${CORRECTED_NOW_SQL}, updatedAt + 1)`, 'isUnsynced = 1');
     parameters.push(nowMs);
   }
   // A finished run never changes, except by deletion.

@@ -5,15 +5,19 @@ export const TAP_ITEMS = ['aeratorRemoved', 'probePlaced'] as const;
 
 export type ChecklistItem = (typeof SYSTEM_ITEMS)[number] | (typeof TAP_ITEMS)[number];
 
-/** The time at which each ticked item was ticked. */
+/** The time at which each checked item was checked. */
 export type Checklist = Partial<Record<ChecklistItem, number>>;
 
-export function isChecklistComplete(checklist: Checklist): boolean {
-  return [...SYSTEM_ITEMS, ...TAP_ITEMS].every(item => checklist[item] !== undefined);
+export function areItemsChecked(checklist: Checklist, items: readonly ChecklistItem[]): boolean {
+  return items.every(item => checklist[item] !== undefined);
 }
 
-/** The system items stay ticked for the next attempt, unless `lastRun` failed for temperature. */
-export function carryChecklistOver(checklist: Checklist, lastRun: RunOutcome | null): Checklist {
+export function isChecklistComplete(checklist: Checklist): boolean {
+  return areItemsChecked(checklist, [...SYSTEM_ITEMS, ...TAP_ITEMS]);
+}
+
+/** The system items stay checked for the next attempt, unless `lastRun` failed for temperature. */
+export function getNextChecklist(checklist: Checklist, lastRun: RunOutcome | null): Checklist {
   if (lastRun?.failReason === 'belowThreshold' || lastRun?.failReason === 'timeoutHeating') {
     return {};
   }

@@ -1,16 +1,7 @@
-import deburr from 'lodash/deburr';
-
 import type {LocationNode} from './LocationTree';
+import {searchItems} from './TextSearch';
 
-/** The nodes whose path contains every word of `query`, ignoring case and accents. */
+/** Searches each node's whole path. */
 export function searchLocations(nodes: LocationNode[], query: string): LocationNode[] {
-  const words = normalizeText(query).split(/\s+/).filter(Boolean);
-  return nodes.filter(node => {
-    const path = normalizeText(node.path.join(' '));
-    return words.every(word => path.includes(word));
-  });
-}
-
-function normalizeText(text: string): string {
-  return deburr(text.toLowerCase());
+  return searchItems(nodes, query, node => node.path.join(' '));
 }

@@ -1,3 +1,4 @@
+import {UNANSWERED_CLOSING_WORK} from './Completion';
 import type {RecordChange} from './RecordChange';
 
 export class ArchivedProjectError extends Error {
@@ -33,9 +34,7 @@ export function isAllowedInArchive(changes: RecordChange[]): boolean {
 export const REOPENED_PROJECT_FIELDS = {
   status: 'active',
   completedAt: null,
-  heaterReset: null,
-  scaldProtectionRestored: null,
-  hotWaterDrained: null,
+  ...UNANSWERED_CLOSING_WORK,
 } as const;
 
 /** A change of the structure, a new run or a new skip reopens a completed project. */

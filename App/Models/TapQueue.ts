@@ -1,3 +1,4 @@
+import {isOpenStatus} from './Completion';
 import {findNode, listTapsInTreeOrder, type LocationNode, type TapWithPath} from './LocationTree';
 import type {TapStatus} from './TapStatus';
 
@@ -25,11 +26,10 @@ export function planTapQueue(
     .filter(tapId => tapId === startTapId || statusByTapId.get(tapId) === 'pending');
 }
 
-export function needsRun(status: TapStatus | undefined): boolean {
-  return status === 'pending' || status === 'failed';
-}
-
 /** Drops the taps that another device has passed, skipped or deleted since the queue was planned. */
 export function dropFinishedTaps(queue: string[], statusByTapId: StatusByTapId): string[] {
-  return queue.filter(tapId => needsRun(statusByTapId.get(tapId)));
+  return queue.filter(tapId => {
+    const status = statusByTapId.get(tapId);
+    return status !== undefined && isOpenStatus(status);
+  });
 }

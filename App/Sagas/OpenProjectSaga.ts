@@ -1,6 +1,7 @@
+import type {Action} from '@reduxjs/toolkit';
 import {call, put, select, takeLatest} from 'typed-redux-saga';
 
-import {loadProjectContents} from '../Database/ProjectContentsRepository';
+import {loadContentsPatch, loadProjectContents} from '../Database/ProjectContentsRepository';
 import {writeRecords} from '../Database/WriteRecords';
 import type {RecordChange} from '../Models/RecordChange';
 import {OpenProjectActions} from '../Stores/OpenProject/Actions';
@@ -10,9 +11,15 @@ import type {Saga} from './Effects';
 import type {UserContext} from './UserContext';
 
 export function* watchOpenProject(context: UserContext): Saga {
-  yield* takeLatest([OpenProjectActions.open, RecordActions.pulled], () =>
-    reloadOpenProject(context),
-  );
+  yield* takeLatest([OpenProjectActions.open, RecordActions.pulled], function* () {
+    const projectId = yield* select(selectOpenProjectId);
+    if (projectId !== null) {
+      yield* dispatchLoad(context, projectId, async () => {
+        const contents = await loadProjectContents(context.database, projectId);
+        return OpenProjectActions.loaded({projectId, contents});
+      });
+    }
+  });
 }
 
 /** Writes through the single write path and returns once the open project shows the change. */
@@ -23,19 +30,23 @@ export function* saveChanges(
 ): Saga {
   yield* call(writeRecords, context.database, projectId, changes);
   if (projectId !== null && projectId === (yield* select(selectOpenProjectId))) {
-    yield* reloadOpenProject(context);
+    yield* dispatchLoad(context, projectId, async () => {
+      const patch = await loadContentsPatch(context.database, projectId, changes);
+      return patch
+        ? OpenProjectActions.patched(patch)
+        : OpenProjectActions.loaded({projectId, contents: null});
+    });
   }
   yield* put(RecordActions.written({projectId}));
 }
 
-function* reloadOpenProject({database, services}: UserContext): Saga {
-  const projectId = yield* select(selectOpenProjectId);
-  if (projectId === null) {
-    return;
-  }
+function* dispatchLoad(
+  {services}: UserContext,
+  projectId: string,
+  load: () => Promise<Action>,
+): Saga {
   try {
-    const contents = yield* call(loadProjectContents, database, projectId);
-    yield* put(OpenProjectActions.loaded({projectId, contents}));
+    yield* put(yield* call(load));
   } catch (error) {
     services.crashReporter.recordError('database', error);
     yield* put(OpenProjectActions.loadFailed({projectId}));

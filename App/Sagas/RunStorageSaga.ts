@@ -1,3 +1,4 @@
+import pick from 'lodash/pick';
 import moment from 'moment';
 import {buffers, channel} from 'redux-saga';
 import {all, call, delay, put, race, select, take, takeEvery} from 'typed-redux-saga';
@@ -20,6 +21,18 @@ import {saveChanges} from './OpenProjectSaga';
 import type {UserContext} from './UserContext';
 
 const SAVE_RETRY_INTERVAL_MS = 5000;
+
+const PROGRESS_FIELDS = [
+  'result',
+  'failReason',
+  'logStartAt',
+  'logEndAt',
+  'minC',
+  'maxC',
+  'meanC',
+  'readingTimesMs',
+  'readingTempsC',
+] as const;
 
 type RunWrite = {run: Run; projectId: string | null};
 
@@ -123,6 +136,6 @@ function* setSaveStatus({id, result}: Run, saveStatus: SaveStatus): Saga {
   yield* put(WizardActions.saveStatusChanged({id, result, saveStatus}));
 }
 
-function createRunUpdate({id, ...fields}: Run): RecordChange {
-  return createUpdate('run', id, fields);
+function createRunUpdate(run: Run): RecordChange {
+  return createUpdate('run', run.id, pick(run, PROGRESS_FIELDS));
 }

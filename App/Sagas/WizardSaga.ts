@@ -16,6 +16,7 @@ import {
   selectCanStartAttempt,
   selectChecklist,
   selectCurrentTap,
+  selectCurrentTapNotes,
   selectTapQueue,
   selectWizardScope,
 } from '../Stores/Wizard/Selectors';
@@ -41,9 +42,9 @@ export function* watchWizard(context: UserContext): Saga {
     }
   });
   yield* takeEvery(WizardActions.toggleChecklistItem, function* ({payload: item}) {
-    const isTicked = (yield* select(selectChecklist))[item] !== undefined;
-    const tickedAt = isTicked ? undefined : services.runClock.getInstant().wallMs;
-    yield* put(WizardActions.checklistItemSet({item, tickedAt}));
+    const isChecked = (yield* select(selectChecklist))[item] !== undefined;
+    const checkedAt = isChecked ? undefined : services.runClock.getInstant().wallMs;
+    yield* put(WizardActions.checklistItemSet({item, checkedAt}));
   });
   yield* takeLeading(WizardActions.startAttempt, function* () {
     if (yield* select(selectCanStartAttempt)) {
@@ -94,7 +95,9 @@ function* skipTap(context: UserContext, note: string): Saga {
 
 function* saveNote(context: UserContext, notes: string): Saga {
   const tap = (yield* select(selectCurrentTap))?.tap;
-  if (tap) {
+  // An unchanged note must not restamp the tap, which would undo another device's edit.
+  if (tap && notes !== (yield* select(selectCurrentTapNotes))) {
     yield* saveChanges(context, tap.projectId, [createUpdate('tap', tap.id, {notes})]);
+    yield* put(WizardActions.noteSaved(notes));
   }
 }

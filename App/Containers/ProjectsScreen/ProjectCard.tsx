@@ -86,8 +86,12 @@ function useStatusText(project: Project, progress: ProjectProgress | undefined):
   if (isCompletionOutdated(project, progress.counts)) {
     return t('projects.openAgain', {count: countOpenTaps(progress.counts)});
   }
-  // The archive shows dates, which tell the repeats of one building apart.
-  return project.status === 'completed'
-    ? t('projects.completed')
-    : formatRelativeDay(progress.lastResultAt ?? project.createdAt, startOfTodayMs);
+  if (project.status !== 'completed') {
+    // The archive shows dates too, which tell the repeats of one building apart.
+    return formatRelativeDay(progress.lastResultAt ?? project.createdAt, startOfTodayMs);
+  }
+  const {skipped} = progress.counts;
+  return skipped > 0
+    ? `${t('projects.completed')} · ${t('projectDetail.statusCount.skipped', {value: skipped})}`
+    : t('projects.completed');
 }

@@ -8,6 +8,7 @@ import {HeaderBar} from '../../Components/HeaderBar';
 import {HeaderTabs} from '../../Components/HeaderTabs';
 import {IconButton} from '../../Components/IconButton';
 import {Screen} from '../../Components/Screen';
+import {SearchField} from '../../Components/SearchField';
 import {PROJECT_TABS, searchProjects} from '../../Models/ProjectList';
 import type {Project} from '../../Models/Records';
 import {useAppSelector} from '../../Stores/Hooks';
@@ -25,7 +26,6 @@ import {SyncBanner} from '../SyncStatusScreen/SyncBanner';
 import {EmptyProjectList} from './EmptyProjectList';
 import {ProjectCard} from './ProjectCard';
 import {styles} from './ProjectsScreenStyle';
-import {SearchField} from './SearchField';
 
 export function ProjectsScreen({navigation}: ScreenProps<'Projects'>) {
   const {t} = useTranslation();
@@ -89,7 +89,9 @@ export function ProjectsScreen({navigation}: ScreenProps<'Projects'>) {
         ListHeaderComponent={
           <View style={styles.listHeader}>
             <SyncBanner />
-            {(hasListControls || query !== '') && <SearchField query={query} onChange={setQuery} />}
+            {(hasListControls || query !== '') && (
+              <SearchField label={t('projects.search')} query={query} onChange={setQuery} />
+            )}
           </View>
         }
         ListEmptyComponent={

@@ -12,22 +12,6 @@ export const styles = StyleSheet.create({
   // A virtualized list does not measure `gap`, so the cards carry a margin.
   list: {...CommonStyles.scrollContent, gap: 0},
   listHeader: {gap: Spacing.md},
-  search: {
-    ...surface,
-    ...CommonStyles.row,
-    paddingLeft: Spacing.md,
-    borderRadius: Metrics.controlRadius,
-  },
-  focusedSearch: {borderColor: Colors.header},
-  searchInput: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: Metrics.touchTarget,
-    fontSize: Fonts.row.fontSize,
-    color: Colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
   cardFrame: {marginTop: Spacing.md},
   card: {...surface, gap: Spacing.sm, padding: Spacing.lg, borderRadius: Metrics.cardRadius},
   cardTitle: {paddingRight: Metrics.touchTarget - Spacing.md, paddingBottom: Spacing.xs},

@@ -1,5 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ScrollView} from 'react-native';
 import {useDispatch} from 'react-redux';
 
 import {Button} from '../../Components/Button';
@@ -11,7 +13,7 @@ import {Screen} from '../../Components/Screen';
 import {ScrollContent} from '../../Components/ScrollContent';
 import {SectionLabel} from '../../Components/SectionLabel';
 import {formatTime} from '../../Localization/Formatter';
-import {SYSTEM_ITEMS, TAP_ITEMS, type ChecklistItem} from '../../Models/Checklist';
+import {areItemsChecked, SYSTEM_ITEMS, TAP_ITEMS, type ChecklistItem} from '../../Models/Checklist';
 import {isBatteryLow} from '../../Models/Probe';
 import {useAppSelector} from '../../Stores/Hooks';
 import {selectConnectedProbe} from '../../Stores/Probe/Selectors';
@@ -25,6 +27,7 @@ import {
 } from '../../Stores/Wizard/Selectors';
 import type {Navigation} from '../Root/Routes';
 import {SkipButton} from './SkipButton';
+import {TechnicianNameHint} from './TechnicianNameHint';
 import {useConfirmReplacePass} from './useConfirmReplacePass';
 import {WizardHeader, type StepProps} from './WizardHeader';
 
@@ -32,12 +35,24 @@ export function ChecklistStep({currentTap}: StepProps) {
   const {t} = useTranslation();
   const probe = useAppSelector(selectConnectedProbe);
   const notes = useAppSelector(selectCurrentTapNotes);
+  const isSystemChecked = useAppSelector(state =>
+    areItemsChecked(selectChecklist(state), SYSTEM_ITEMS),
+  );
+  const scrollRef = useRef<ScrollView>(null);
+
+  // On a small phone, the items that are still open would start below the visible area.
+  function revealTapItems() {
+    if (isSystemChecked && !notes) {
+      scrollRef.current?.scrollToEnd({animated: false});
+    }
+  }
+
   return (
     <Screen
       header={<WizardHeader currentTap={currentTap} step="checklist" />}
       footer={<ChecklistActions currentTap={currentTap} />}
     >
-      <ScrollContent>
+      <ScrollContent ref={scrollRef} onLayout={revealTapItems}>
         {!probe && (
           <Callout tone="neutral" icon="bluetooth-off" message={t('wizard.probe.connectHint')} />
         )}
@@ -48,12 +63,13 @@ export function ChecklistStep({currentTap}: StepProps) {
             message={t('wizard.probe.lowBattery')}
           />
         )}
+        {notes ? <Callout tone="neutral" icon="note-text-outline" message={notes} /> : null}
+        <TechnicianNameHint />
         <SectionLabel text={t('wizard.checklist.system')} />
         <ChecklistCard items={SYSTEM_ITEMS} />
         <SectionLabel text={t('wizard.checklist.thisTap')} />
         <ChecklistCard items={TAP_ITEMS} />
         <Callout tone="warning" message={t('wizard.checklist.scalding')} />
-        {notes ? <Callout tone="neutral" icon="note-text-outline" message={notes} /> : null}
       </ScrollContent>
     </Screen>
   );
@@ -66,17 +82,17 @@ function ChecklistCard({items}: {items: readonly ChecklistItem[]}) {
   return (
     <RowCard>
       {items.map(item => {
-        const tickedAt = checklist[item];
+        const checkedAt = checklist[item];
         return (
           <CheckRow
             key={item}
             title={t(`wizard.checklist.${item}.title`)}
             subtitle={
-              item === 'storageTemperature' && tickedAt !== undefined
-                ? t('wizard.checklist.confirmedAt', {time: formatTime(tickedAt)})
+              item === 'storageTemperature' && checkedAt !== undefined
+                ? t('wizard.checklist.confirmedAt', {time: formatTime(checkedAt)})
                 : t(`wizard.checklist.${item}.hint`)
             }
-            isChecked={tickedAt !== undefined}
+            isChecked={checkedAt !== undefined}
             onToggle={() => dispatch(WizardActions.toggleChecklistItem(item))}
           />
         );

@@ -82,6 +82,7 @@ function ResultActions({tapId, isPassed}: {tapId: string; isPassed: boolean}) {
   const confirmReplacePass = useConfirmReplacePass();
   const hasSaveFailed = useAppSelector(state => selectSaveStatus(state) === 'failed');
   const isDisabled = !useAppSelector(selectCanLeaveTap);
+  const isAutoRetryArmed = useAppSelector(selectIsAutoRetryArmed);
   const isLastTap = useAppSelector(state => selectTapQueue(state).length === 0);
 
   if (hasSaveFailed) {
@@ -113,7 +114,11 @@ function ResultActions({tapId, isPassed}: {tapId: string; isPassed: boolean}) {
       {isPassed ? (
         <Button {...nextProps} trailingIcon="arrow-right" />
       ) : (
-        <Button {...retryProps} icon="refresh" />
+        <Button
+          {...retryProps}
+          icon="refresh"
+          variant={isAutoRetryArmed ? 'secondary' : 'primary'}
+        />
       )}
       <ButtonRow>
         <Button {...(isPassed ? retryProps : nextProps)} variant="secondary" />

@@ -1,4 +1,4 @@
-import {useForm, useWatch} from 'react-hook-form';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, Modal, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
@@ -7,11 +7,11 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Button} from '../../Components/Button';
 import {Divider} from '../../Components/Card';
 import {EmptyState} from '../../Components/EmptyState';
-import {FormField} from '../../Components/FormField';
 import {HeaderBar} from '../../Components/HeaderBar';
 import {Icon, LOCATION_ICONS} from '../../Components/Icon';
 import {ListRow} from '../../Components/ListRow';
 import {Screen} from '../../Components/Screen';
+import {SearchField} from '../../Components/SearchField';
 import {searchLocations} from '../../Models/LocationSearch';
 import {flattenTree, formatPath} from '../../Models/LocationTree';
 import {useAppSelector} from '../../Stores/Hooks';
@@ -24,8 +24,7 @@ type Props = {selectedId: string; onSelect: (locationId: string) => void; onClos
 /** Covers the screen while mounted. It is no `Dialog`, whose scroll view defeats virtualization. */
 export function LocationPicker({selectedId, onSelect, onClose}: Props) {
   const {t} = useTranslation();
-  const {control, reset} = useForm({defaultValues: {query: ''}});
-  const query = useWatch({control, name: 'query'});
+  const [query, setQuery] = useState('');
   const nodes = searchLocations(flattenTree(useAppSelector(selectLocationTree)), query);
   const title = t('locationPicker.title');
 
@@ -40,19 +39,7 @@ export function LocationPicker({selectedId, onSelect, onClose}: Props) {
         <KeyboardAvoidingView testID="dialog" behavior="padding" style={CommonStyles.fill}>
           <Screen header={<HeaderBar title={title} backIcon="close" onBack={onClose} />}>
             <View style={styles.pickerSearch}>
-              <FormField
-                control={control}
-                name="query"
-                label={t('locationPicker.search')}
-                autoCapitalize="none"
-                autoCorrect={false}
-                returnKeyType="search"
-                accessory={
-                  <View style={styles.searchIcon}>
-                    <Icon name="magnify" color={Colors.textMuted} />
-                  </View>
-                }
-              />
+              <SearchField label={t('locationPicker.search')} query={query} onChange={setQuery} />
             </View>
             <FlatList
               data={nodes}
@@ -84,7 +71,7 @@ export function LocationPicker({selectedId, onSelect, onClose}: Props) {
                   <Button
                     label={t('locationPicker.showAll')}
                     variant="secondary"
-                    onPress={() => reset()}
+                    onPress={() => setQuery('')}
                   />
                 </EmptyState>
               }

@@ -16,6 +16,5 @@ export const styles = StyleSheet.create({
   readOnlyBox: {backgroundColor: Colors.pendingSurface, borderColor: Colors.border},
   sectionHeading: {...CommonStyles.row, justifyContent: 'space-between', marginTop: Spacing.sm},
   pickerSearch: {...CommonStyles.cappedWidth, padding: Spacing.lg},
-  searchIcon: {paddingRight: Spacing.md},
   pickerList: {...CommonStyles.cappedWidth, flexGrow: 1, backgroundColor: Colors.surface},
 });

@@ -1,5 +1,6 @@
-import {createReducer, freeze} from '@reduxjs/toolkit';
+import {createReducer, freeze, original} from '@reduxjs/toolkit';
 
+import {applyContentsPatch} from '../../Models/ContentsPatch';
 import {SessionActions} from '../Session/Actions';
 import {OpenProjectActions} from './Actions';
 import {INITIAL_OPEN_PROJECT_STATE} from './InitialState';
@@ -17,6 +18,12 @@ export const openProjectReducer = createReducer(INITIAL_OPEN_PROJECT_STATE, buil
           {projectId, status: contents ? 'ready' : 'missing', contents: freeze(contents)}
         : state,
     )
+    .addCase(OpenProjectActions.patched, (state, {payload: patch}) => {
+      const contents = original(state)?.contents;
+      if (contents?.project.id === patch.project.id) {
+        state.contents = freeze(applyContentsPatch(contents, patch));
+      }
+    })
     .addCase(OpenProjectActions.loadFailed, (state, {payload: {projectId}}) =>
       state.projectId === projectId ? {projectId, status: 'error', contents: null} : state,
     )

@@ -25,9 +25,10 @@ export const WizardActions = {
   tapEntered: createAction<{scope: WizardScope; currentTap: CurrentTap | null; queue: string[]}>(
     'wizard/tapEntered',
   ),
-  checklistItemSet: createAction<{item: ChecklistItem; tickedAt: number | undefined}>(
+  checklistItemSet: createAction<{item: ChecklistItem; checkedAt: number | undefined}>(
     'wizard/checklistItemSet',
   ),
+  noteSaved: createAction<string>('wizard/noteSaved'),
   attemptStarting: createAction('wizard/attemptStarting'),
   attemptStartFailed: createAction('wizard/attemptStartFailed'),
   attemptStarted: createAction<Run>('wizard/attemptStarted'),

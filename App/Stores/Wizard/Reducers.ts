@@ -1,13 +1,13 @@
 import {createReducer} from '@reduxjs/toolkit';
 
-import {carryChecklistOver} from '../../Models/Checklist';
+import {getNextChecklist} from '../../Models/Checklist';
 import {PhoneActions} from '../Phone/Actions';
 import {SessionActions} from '../Session/Actions';
 import {WizardActions} from './Actions';
 import {INITIAL_WIZARD_STATE, type WizardState} from './InitialState';
 
 function returnToChecklist(state: WizardState): void {
-  state.checklist = carryChecklistOver(state.checklist, state.run);
+  state.checklist = getNextChecklist(state.checklist, state.run);
   state.run = null;
   state.saveStatus = 'saved';
   state.isAutoRetryArmed = false;
@@ -27,7 +27,12 @@ export const wizardReducer = createReducer(INITIAL_WIZARD_STATE, builder => {
       }
     })
     .addCase(WizardActions.checklistItemSet, (state, {payload}) => {
-      state.checklist[payload.item] = payload.tickedAt;
+      state.checklist[payload.item] = payload.checkedAt;
+    })
+    .addCase(WizardActions.noteSaved, (state, {payload: notes}) => {
+      if (state.currentTap) {
+        state.currentTap.tap.notes = notes;
+      }
     })
     .addCase(WizardActions.attemptStarting, state => {
       state.isStarting = true;

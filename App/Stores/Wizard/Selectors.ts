@@ -1,7 +1,8 @@
 import {createSelector} from '@reduxjs/toolkit';
 
 import {isChecklistComplete} from '../../Models/Checklist';
-import {listTapsInScope, needsRun} from '../../Models/TapQueue';
+import {isOpenStatus} from '../../Models/Completion';
+import {listTapsInScope} from '../../Models/TapQueue';
 import {countStatuses} from '../../Models/TapStatus';
 import {selectLocationTree, selectStatusByTapId, selectTapsById} from '../OpenProject/Selectors';
 import {selectConnectedProbe} from '../Probe/Selectors';
@@ -53,8 +54,10 @@ export const selectCanLeaveTap = (state: RootState) =>
 export const selectIsCurrentTapPassed = (state: RootState) =>
   selectStatusByTapId(state).get(state.wizard.currentTap?.tap.id ?? '') === 'passed';
 
-export const selectCurrentTapNotes = (state: RootState) =>
-  selectTapsById(state).get(state.wizard.currentTap?.tap.id ?? '')?.tap.notes ?? '';
+export function selectCurrentTapNotes(state: RootState): string {
+  const tap = state.wizard.currentTap?.tap;
+  return tap ? (selectTapsById(state).get(tap.id)?.tap ?? tap).notes : '';
+}
 
 /** The counts of the wizard's scope, and its failed and pending taps in tree order. */
 export const selectWizardSummary = createSelector(
@@ -66,7 +69,7 @@ export const selectWizardSummary = createSelector(
     }));
     return {
       counts: countStatuses(taps.map(({status}) => status)),
-      openTaps: taps.filter(({status}) => needsRun(status)),
+      openTaps: taps.filter(({status}) => isOpenStatus(status)),
     };
   },
 );

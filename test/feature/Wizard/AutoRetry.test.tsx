@@ -3,7 +3,7 @@ import {screen} from '@testing-library/react-native';
 import {press} from '../../support/Interactions';
 import {streamReadings} from '../../support/Pages/ProbePage';
 import {
-  getTickedItems,
+  getCheckedItems,
   loadRuns,
   repeatReading,
   startOnLogging,
@@ -39,7 +39,7 @@ it('keeps the system items ticked after the retry passes', async () => {
 
   await press('Next tap');
 
-  expect(getTickedItems()).toEqual(SYSTEM_ITEMS);
+  expect(getCheckedItems()).toEqual(SYSTEM_ITEMS);
 });
 
 it('shows and signals the failure once the water cools', async () => {

@@ -4,7 +4,7 @@ import {advanceTime, press} from '../../support/Interactions';
 import {streamReadings} from '../../support/Pages/ProbePage';
 import {
   failTap,
-  getTickedItems,
+  getCheckedItems,
   loadRuns,
   passTap,
   repeatReading,
@@ -13,7 +13,7 @@ import {
   startOnWaiting,
   SYSTEM_ITEMS,
   TAP_ITEMS,
-  tickItems,
+  checkItems,
 } from '../../support/Pages/WizardPage';
 import {createTestDevice, startApp} from '../../support/TestApp';
 import {seedProject} from '../../support/TestDatabase';
@@ -23,7 +23,7 @@ const ALL_ITEMS = [...SYSTEM_ITEMS, ...TAP_ITEMS];
 it.each(ALL_ITEMS)('cannot start without "%s"', async missingItem => {
   await startOnChecklist();
 
-  await tickItems(ALL_ITEMS.filter(item => item !== missingItem));
+  await checkItems(ALL_ITEMS.filter(item => item !== missingItem));
 
   expect(screen.getByRole('button', {name: 'Start measuring'})).toBeDisabled();
 });
@@ -49,7 +49,7 @@ it.each(['Retry', 'Next tap'])('asks all items again on %s after belowThreshold'
 
   await press(action);
 
-  expect(getTickedItems()).toEqual([]);
+  expect(getCheckedItems()).toEqual([]);
 });
 
 it('asks all items again after timeoutHeating', async () => {
@@ -58,7 +58,7 @@ it('asks all items again after timeoutHeating', async () => {
 
   await press('Retry');
 
-  expect(getTickedItems()).toEqual([]);
+  expect(getCheckedItems()).toEqual([]);
 });
 
 it('keeps the system items after signalLost', async () => {
@@ -67,17 +67,17 @@ it('keeps the system items after signalLost', async () => {
 
   await press('Retry');
 
-  expect(getTickedItems()).toEqual(SYSTEM_ITEMS);
+  expect(getCheckedItems()).toEqual(SYSTEM_ITEMS);
 });
 
 it('asks the system items again when the wizard is reopened', async () => {
   await startOnChecklist();
-  await tickItems(SYSTEM_ITEMS);
+  await checkItems(SYSTEM_ITEMS);
 
   await press('Close');
   await press('Start disinfection run');
 
-  expect(getTickedItems()).toEqual([]);
+  expect(getCheckedItems()).toEqual([]);
 });
 
 it('offers no start while the Bluetooth permission is denied', async () => {
@@ -87,8 +87,16 @@ it('offers no start while the Bluetooth permission is denied', async () => {
   const app = await startApp(device);
 
   await app.navigateTo('RunWizard', {projectId: project.id});
-  await tickItems(ALL_ITEMS);
+  await checkItems(ALL_ITEMS);
 
   expect(screen.queryByRole('button', {name: 'Start measuring'})).not.toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Connect probe'})).toBeOnTheScreen();
+});
+
+it('leads to the profile while the technician has no name', async () => {
+  const {navigationRef} = await startOnChecklist();
+
+  await press(/^Add your name/);
+
+  expect(navigationRef.getCurrentRoute().name).toBe('ProfileEditor');
 });

@@ -42,13 +42,13 @@ export async function startOnLogging(options?: SampleOptions) {
   return app;
 }
 
-export function getTickedItems() {
+export function getCheckedItems() {
   return screen
     .queryAllByRole('checkbox', {checked: true})
     .map(item => item.props.accessibilityLabel);
 }
 
-export async function tickItems(items: string[]) {
+export async function checkItems(items: string[]) {
   for (const item of items) {
     await press(item, 'checkbox');
   }
@@ -56,8 +56,8 @@ export async function tickItems(items: string[]) {
 
 /** Ticks the open checklist items and starts. */
 export async function startMeasuring() {
-  const tickedItems = getTickedItems();
-  await tickItems([...SYSTEM_ITEMS, ...TAP_ITEMS].filter(item => !tickedItems.includes(item)));
+  const checkedItems = getCheckedItems();
+  await checkItems([...SYSTEM_ITEMS, ...TAP_ITEMS].filter(item => !checkedItems.includes(item)));
   await press('Start measuring');
 }
 
