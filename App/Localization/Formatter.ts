@@ -40,14 +40,14 @@ export function createFormatter(language: Language) {
   }
 
   /** One short phrase, such as `69.5 °C after 1:30`. */
-  function formatRunOutcome(run: RunHeader): string {
+  function formatRunOutcome(run: RunHeader, duration = formatLogDuration(run)): string {
     if (run.result === 'passed') {
       return t('runOutcome.passed');
     }
     return t(`runOutcome.${run.failReason ?? 'interrupted'}`, {
       // The failing reading is the run's minimum.
       temperature: run.minC === null ? '' : formatTemperature(run.minC),
-      duration: formatLogDuration(run),
+      duration,
     });
   }
 

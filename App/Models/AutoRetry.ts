@@ -1,11 +1,11 @@
 // Slowly rising water reads 70.0 twice, which starts a run and fails it. The automatic retry then
 // starts the next attempt. Its limits keep a probe that is moved to the next tap from passing this one.
 import {getElapsedMs, type Instant} from './Instant';
+import type {RunOutcome} from './Records';
 import {
   getValidTemperature,
   MAX_READING_GAP_MS,
   type RunEvent,
-  type RunSummary,
 } from './RunStateMachine';
 
 const MAX_FAILURE_TIME_MS = 15_000;
@@ -19,13 +19,19 @@ export type AutoRetryState =
   | {status: 'triggered'}
   | {status: 'off'};
 
+/** Whether the run failed at once and barely, as it does in water that is still passing 70 °C. */
+export function isFalseStart({failReason, logStartAt, logEndAt, minC}: RunOutcome): boolean {
+  // The failing reading is the run's minimum, and ends its log.
+  return (
+    failReason === 'belowThreshold' &&
+    (logEndAt ?? Infinity) - (logStartAt ?? 0) <= MAX_FAILURE_TIME_MS &&
+    (minC ?? -Infinity) >= MIN_FAILING_READING_C
+  );
+}
+
 /** `timestamp` is that of the event that finished the run. */
-export function createAutoRetryState(run: RunSummary, timestamp: Instant): AutoRetryState {
-  const isAtThreshold =
-    run.failReason === 'belowThreshold' &&
-    (run.readingTimesMs.at(-1) ?? Infinity) <= MAX_FAILURE_TIME_MS &&
-    (run.readingTempsC.at(-1) ?? -Infinity) >= MIN_FAILING_READING_C;
-  return isAtThreshold
+export function createAutoRetryState(run: RunOutcome, timestamp: Instant): AutoRetryState {
+  return isFalseStart(run)
     ? {status: 'armed', armedAt: timestamp, lastReading: timestamp}
     : {status: 'off'};
 }

@@ -6,10 +6,12 @@ import uniq from 'lodash/uniq';
 import {i18n} from '../Localization';
 import {
   createFormatter,
+  formatLogDuration,
   formatRunTimes,
   formatTime,
   formatTimeWithSeconds,
 } from '../Localization/Formatter';
+import {isFalseStart} from '../Models/AutoRetry';
 import type {Language, RunHeader} from '../Models/Records';
 import type {HistoryEntry, TapStatus} from '../Models/TapStatus';
 import type {ReportData} from './ReportData';
@@ -99,7 +101,11 @@ export function createReportTexts({taps, runs}: ReportData, language: Language) 
     if (run.result === 'passed') {
       return '';
     }
-    const outcome = formatRunOutcome(run);
+    if (isFalseStart(run)) {
+      return t('reportDocument.falseStart');
+    }
+    const duration = t('reportDocument.duration', {duration: formatLogDuration(run)});
+    const outcome = formatRunOutcome(run, duration);
     return run.failReason === 'belowThreshold' ? t('reportDocument.fellTo', {outcome}) : outcome;
   }
 

@@ -1,4 +1,4 @@
-import {call, put} from 'typed-redux-saga';
+import {call, put, select} from 'typed-redux-saga';
 import {v4 as createUuid} from 'uuid';
 
 import {loadReportSnapshot} from '../Database/ReportRepository';
@@ -13,6 +13,7 @@ import {computeResultsHash} from '../Reports/ResultsHash';
 import {NoticeActions} from '../Stores/Notice/Actions';
 import {ReportActions, type GenerateOptions, type GenerateResult} from '../Stores/Report/Actions';
 import type {ReportGeneration} from '../Stores/Report/InitialState';
+import {selectReportTarget} from '../Stores/Report/Selectors';
 import type {Saga} from './Effects';
 import {saveChanges} from './OpenProjectSaga';
 import {loadReportAssets} from './ReportAssetsSaga';
@@ -36,7 +37,7 @@ export function* generateReport(
 
 function* printReport(
   context: UserContext,
-  {projectId, language, allowsMissingImages}: GenerateOptions,
+  {projectId, language, allowsMissingData}: GenerateOptions,
 ): Saga<GenerateResult> {
   const {database, session} = context;
   const showProgress = (progress: number) =>
@@ -58,8 +59,9 @@ function* printReport(
   const document = layOutReport(data, language, createdAt);
   const assets = yield* loadReportAssets(context, document, showProgress);
   const missingImages = findMissingImages(data, path => assets.base64ByPath.has(path));
-  if (hasMissingImages(missingImages) && !allowsMissingImages) {
-    return {status: 'needsConfirmation', missingImages};
+  const isIssuerMissing = data.company === '' && data.technicianName === '';
+  if ((isIssuerMissing || hasMissingImages(missingImages)) && !allowsMissingData) {
+    return {status: 'needsConfirmation', isIssuerMissing, missingImages};
   }
 
   yield* showGeneration(projectId, {step: 'printing', pageCount: document.pages.length});
@@ -72,7 +74,10 @@ function* printReport(
     passedCount: data.counts.passed,
     resultsHash: computeResultsHash(data),
   });
-  yield* put(NoticeActions.show({tone: 'positive', messageKey: 'report.generated'}));
+  // The project's Report screen shows the new PDF itself.
+  if ((yield* select(selectReportTarget))?.projectId !== projectId) {
+    yield* put(NoticeActions.show({tone: 'positive', messageKey: 'report.generated'}));
+  }
   return {status: 'saved'};
 }
 

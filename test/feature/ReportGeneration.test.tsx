@@ -112,6 +112,49 @@ describe('Generate PDF', () => {
   });
 });
 
+describe('the notice about a saved PDF', () => {
+  it('is left out while the Report screen is open', async () => {
+    const page = await openReportPage();
+
+    await press('Generate PDF');
+
+    expect(page.store.getState().notice.latest).toBeNull();
+  });
+
+  it('is shown when the user has left the Report screen', async () => {
+    const page = await openReportPage();
+    page.services.pdfGenerator.durationMs = 1000;
+    await press('Generate PDF');
+
+    await press('Back');
+    await advanceTime(1000);
+
+    expect(page.store.getState().notice.latest?.messageKey).toBe('report.generated');
+  });
+});
+
+describe('a profile without name and company', () => {
+  it.each([
+    ['Generate anyway', 1],
+    ['Cancel', 0],
+  ])('asks first, and after %s has saved %d PDFs', async (answer, reportCount) => {
+    const page = await openReportPage({...buildReportSample(), profile: null});
+
+    await press('Generate PDF');
+    await press(answer);
+
+    expect(await page.loadReports()).toHaveLength(reportCount);
+  });
+
+  it('shares one question with the missing images', async () => {
+    await openReportPage({...buildSampleWithPulledPhoto(), profile: null});
+
+    await press('Generate PDF');
+
+    expect(screen.getByText(/no name and no company.+1 photo is not/s)).toBeOnTheScreen();
+  });
+});
+
 describe('missing images', () => {
   it('names a photo that is not downloaded before any press', async () => {
     await openReportPage(buildSampleWithPulledPhoto());

@@ -4,10 +4,10 @@ import type {MissingImages, ReportOverview} from '../../Models/ReportOverview';
 import {createRequest} from '../Request';
 import type {ReportGeneration, ReportPreview, ReportTarget} from './InitialState';
 
-export type GenerateOptions = ReportTarget & {allowsMissingImages: boolean};
+export type GenerateOptions = ReportTarget & {allowsMissingData: boolean};
 
 export type GenerateResult =
-  {status: 'saved' | 'notSaved'} | {status: 'needsConfirmation'; missingImages: MissingImages};
+  {status: 'saved' | 'notSaved'} | {status: 'needsConfirmation'; isIssuerMissing: boolean; missingImages: MissingImages};
 
 export type ShareOptions = {reportId: string; isAfterDialog: boolean};
 

@@ -37,8 +37,20 @@ describe('rows', () => {
     sample.runs.push(prependFailedAttempt(sample.runs[0]));
 
     expect(getText(sample)).toMatch(
-      /Washbasin ✓ Passed .+ Attempt 1 ✕ Failed .+ Fell to (\S+) °C after 1:\d\d \1 7\d\.\d 7\d\.\d/,
+      /Washbasin ✓ Passed .+ Attempt 1 ✕ Failed .+ Fell to (\S+) °C after 1:\d\d\smin \1 7\d\.\d 7\d\.\d/,
     );
+  });
+
+  it.each([
+    [1000, 70, /Not yet steadily above 70\s°C/],
+    [1000, 69.6, /Fell to 69.6\s°C after 0:01\smin/],
+    [16_000, 70, /Fell to 70.0\s°C after 0:16\smin/],
+  ])('explains a failure after %d ms at %d °C as %s', (durationMs, minC, expectedReason) => {
+    const sample = buildReportSample({tapCount: 1, statuses: ['failed']});
+    const [run] = sample.runs;
+    Object.assign(run, {minC, logEndAt: run.logStartAt! + durationMs});
+
+    expect(getText(sample)).toMatch(expectedReason);
   });
 
   it('prints an earlier skip with its reason', () => {

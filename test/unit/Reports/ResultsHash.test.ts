@@ -4,6 +4,7 @@ import {
   buildPhotos,
   buildReportSample,
   prependFailedAttempt,
+  SAMPLE_PROFILE,
   type ReportSample,
 } from '../../support/ReportSamples';
 
@@ -26,6 +27,12 @@ describe('computeResultsHash', () => {
     ['a note', ({taps}) => (taps[0].notes = 'Aerator replaced')],
     ['a deleted photo', ({photos}) => photos.pop()],
     ['a closing answer', ({project}) => (project.heaterReset = true)],
+    ['the project name', ({project}) => (project.name = 'Annex')],
+    ['the customer', ({project}) => (project.customerName = 'Other customer')],
+    ['the address', ({project}) => (project.street = 'Other street 1')],
+    ['a contact', ({contacts}) => (contacts[0].phone = '0561 111111')],
+    ['the company', sample => (sample.profile = {...SAMPLE_PROFILE, company: 'Other company'})],
+    ['the technician', sample => (sample.profile = {...SAMPLE_PROFILE, displayName: 'Apprentice'})],
   ])('changes with %s', (_title, edit) => {
     expect(computeHashAfter(edit)).not.toBe(computeHashAfter());
   });
@@ -33,6 +40,7 @@ describe('computeResultsHash', () => {
   it.each<[string, Edit]>([
     ['the row order', ({taps, runs, photos}) => [taps.reverse(), runs.reverse(), photos.reverse()]],
     ['whether a photo is downloaded', ({photos}) => (photos[0].localUri = null)],
+    ['the local logo path', sample => (sample.profile = {...SAMPLE_PROFILE, logoUri: 'logo.png'})],
     ['archiving', ({project}) => (project.status = 'archived')],
   ])('does not depend on %s', (_title, edit) => {
     expect(computeHashAfter(edit)).toBe(computeHashAfter());
