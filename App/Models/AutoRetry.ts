@@ -2,11 +2,7 @@
 // starts the next attempt. Its limits keep a probe that is moved to the next tap from passing this one.
 import {getElapsedMs, type Instant} from './Instant';
 import type {RunOutcome} from './Records';
-import {
-  getValidTemperature,
-  MAX_READING_GAP_MS,
-  type RunEvent,
-} from './RunStateMachine';
+import {getValidTemperature, MAX_READING_GAP_MS, type RunEvent} from './RunStateMachine';
 
 const MAX_FAILURE_TIME_MS = 15_000;
 const MIN_FAILING_READING_C = 69.7;

@@ -41,6 +41,9 @@ export function* watchProject(context: UserContext): Saga {
   yield* takeRequest(services, ProjectActions.complete, ({projectId, closingWork}) =>
     completeProject(context, projectId, closingWork),
   );
+  yield* takeRequest(services, ProjectActions.correctClosingWork, ({projectId, closingWork}) =>
+    saveChanges(context, projectId, [createUpdate('project', projectId, closingWork)]),
+  );
   yield* takeRequest(services, ProjectActions.archive, project =>
     setStatus(context, project, 'archived', 'projectActions.archived'),
   );

@@ -79,6 +79,27 @@ describe('Settings', () => {
   });
 });
 
+describe('Projects while offline', () => {
+  it('shows how many items are waiting', async () => {
+    const device = await createConnectedDevice();
+    device.services.phone.isOnline = false;
+    await seedProject(device.database);
+
+    await startApp(device);
+
+    expect(screen.getByText('Offline · 6 items waiting')).toBeOnTheScreen();
+  });
+
+  it('shows no offline line when nothing is waiting', async () => {
+    const device = await createConnectedDevice();
+    device.services.phone.isOnline = false;
+
+    await startApp(device);
+
+    expect(screen.queryByText(/^Offline/)).toBeNull();
+  });
+});
+
 describe('the first sync', () => {
   it('shows progress until it is done', async () => {
     const device = await createConnectedDevice();

@@ -172,11 +172,15 @@ test('completion and archive', async ({page, t}) => {
   await captureScreen(page, 'projects-completion');
   await getButton(page, t('completion.confirm')).last().click();
   await captureScreen(page, 'projects-detail-completed');
+  await getButton(page, t('completion.closingWork')).click();
+  await captureScreen(page, 'projects-closing-work');
+  await getButton(page, t('common.cancel')).click();
   await selectMenuItem(page, t('projects.actionsFor', {name: 'Floor 1'}), t('structure.rename'));
   await captureScreen(page, 'projects-detail-reopen');
   await getButton(page, t('common.cancel')).click();
 
   await getButton(page, t('projectActions.archive')).click();
+  await captureScreen(page, 'projects-confirm-archive');
   await page.getByTestId('dialog').getByRole('button').first().click();
   await page.getByText(t('projects.noActiveTitle')).waitFor();
   await captureScreen(page, 'projects-no-active');

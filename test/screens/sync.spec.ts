@@ -45,6 +45,7 @@ async function openWithInMemoryServer(page: Page) {
 test('the summary in Settings', async ({page, t}) => {
   const {server} = await openWithInMemoryServer(page);
   await seedProject(page, {tapCount: 12});
+  await captureScreen(page, 'sync-offline-banner');
   await navigateTo(page, 'Settings');
   await captureScreen(page, 'sync-offline');
 

@@ -6,6 +6,7 @@ import {countOpenTaps, isCompletionOutdated} from '../../Models/Completion';
 import type {Project} from '../../Models/Records';
 import {useAppSelector} from '../../Stores/Hooks';
 import {selectStatusCounts} from '../../Stores/OpenProject/Selectors';
+import {ClosingWorkButton} from './ClosingWorkButton';
 
 export function CompletionCallout({project}: {project: Project}) {
   const {t} = useTranslation();
@@ -25,13 +26,15 @@ export function CompletionCallout({project}: {project: Project}) {
       />
     );
   }
+  const action = project.status === 'completed' && <ClosingWorkButton project={project} />;
   return counts.skipped > 0 ? (
     <Callout
       tone="warning"
       title={t('completion.completedOn', {date})}
       message={t('completion.skippedWarning', {count: counts.skipped})}
+      action={action}
     />
   ) : (
-    <Callout tone="positive" message={t('completion.completedOn', {date})} />
+    <Callout tone="positive" message={t('completion.completedOn', {date})} action={action} />
   );
 }

@@ -1,15 +1,12 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {AppText} from '../../Components/AppText';
 import {Button} from '../../Components/Button';
-import {ButtonRow} from '../../Components/ButtonRow';
 import {Callout} from '../../Components/Callout';
-import {Chip} from '../../Components/Chip';
 import {Dialog} from '../../Components/Dialog';
 import {StatusBadge} from '../../Components/StatusBadge';
-import {CLOSING_WORK_FIELDS, UNANSWERED_CLOSING_WORK} from '../../Models/Completion';
+import {UNANSWERED_CLOSING_WORK} from '../../Models/Completion';
 import {formatPath} from '../../Models/LocationTree';
 import type {ClosingWork} from '../../Models/Records';
 import {useAppSelector, useRequest} from '../../Stores/Hooks';
@@ -17,7 +14,7 @@ import {selectStatusCounts} from '../../Stores/OpenProject/Selectors';
 import {ProjectActions} from '../../Stores/Project/Actions';
 import {selectCompletionBlocker, selectOpenTaps} from '../../Stores/Structure/Selectors';
 import {Colors, CommonStyles} from '../../Theme';
-import {styles} from './ProjectDetailScreenStyle';
+import {ClosingWorkDialog} from './ClosingWorkDialog';
 
 const MAX_LISTED_TAP_COUNT = 20;
 
@@ -28,16 +25,14 @@ export function CompletionDialog({projectId, onClose}: Props) {
   const {t} = useTranslation();
   const blocker = useAppSelector(selectCompletionBlocker);
   const skippedCount = useAppSelector(selectStatusCounts).skipped;
-  const [closingWork, setClosingWork] = useState(UNANSWERED_CLOSING_WORK);
-  const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const [completeProject, isSaving] = useRequest(ProjectActions.complete);
 
-  async function submitCompletion() {
+  async function submitCompletion(closingWork: ClosingWork) {
     const outcome = await completeProject({projectId, closingWork});
-    setHasSaveFailed(!outcome.isOk);
     if (outcome.isOk && outcome.value) {
       onClose();
     }
+    return outcome.isOk;
   }
 
   if (blocker) {
@@ -53,51 +48,20 @@ export function CompletionDialog({projectId, onClose}: Props) {
     );
   }
   return (
-    <Dialog
+    <ClosingWorkDialog
       title={t('completion.title')}
-      onDismiss={onClose}
-      actions={
-        <>
-          {hasSaveFailed && <Callout tone="negative" message={t('errors.saveFailed')} />}
-          <ButtonRow>
-            <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
-            <Button label={t('completion.confirm')} isBusy={isSaving} onPress={submitCompletion} />
-          </ButtonRow>
-        </>
-      }
+      confirmLabel={t('completion.confirm')}
+      initialAnswers={UNANSWERED_CLOSING_WORK}
+      isSaving={isSaving}
+      onSubmit={submitCompletion}
+      onClose={onClose}
     >
       <AppText color={Colors.textMuted}>{t('completion.message')}</AppText>
       {skippedCount > 0 && (
         <Callout tone="warning" message={t('completion.skippedWarning', {count: skippedCount})} />
       )}
-      <ClosingWorkQuestions answers={closingWork} onChange={setClosingWork} />
-    </Dialog>
+    </ClosingWorkDialog>
   );
-}
-
-type QuestionsProps = {answers: ClosingWork; onChange: (answers: ClosingWork) => void};
-
-function ClosingWorkQuestions({answers, onChange}: QuestionsProps) {
-  const {t} = useTranslation();
-  return CLOSING_WORK_FIELDS.map(field => {
-    const question = t(`completion.question.${field}`);
-    return (
-      <View key={field} role="radiogroup" aria-label={question} style={styles.question}>
-        <AppText variant="bodyStrong">{question}</AppText>
-        <ButtonRow>
-          {[true, false].map(answer => (
-            <Chip
-              key={String(answer)}
-              icon={answer ? 'check' : 'close'}
-              label={t(answer ? 'completion.yes' : 'completion.no')}
-              isSelected={answers[field] === answer}
-              onPress={() => onChange({...answers, [field]: answer})}
-            />
-          ))}
-        </ButtonRow>
-      </View>
-    );
-  });
 }
 
 function OpenTapList() {

@@ -5,7 +5,7 @@ import {listTapsInTreeOrder, type LocationNode} from '../../Models/LocationTree'
 import {useAppSelector, useRequest} from '../../Stores/Hooks';
 import {selectHistoryByTapId} from '../../Stores/OpenProject/Selectors';
 import {StructureActions} from '../../Stores/Structure/Actions';
-import {useReopenWarning} from './useReopenWarning';
+import {useReopenWarning} from '../Shared/useReopenWarning';
 
 type Props = {node: LocationNode; onClose: () => void};
 
@@ -24,15 +24,14 @@ export function DeleteLocationDialog({node, onClose}: Props) {
   const noTapsMessage = t(
     node.children.length > 0 ? 'structure.deleteWithoutTaps' : 'structure.deleteEmpty',
   );
-  const {message, confirmLabel} = useReopenWarning(
+  const message = useReopenWarning(
     [taps.length > 0 ? cascadeMessage : noTapsMessage],
-    t('common.delete'),
   );
   return (
     <ConfirmDialog
       title={t('projectActions.deleteTitle', {name: node.location.name})}
       message={message}
-      confirmLabel={confirmLabel}
+      confirmLabel={t('common.delete')}
       isDestructive
       onAnswer={async isConfirmed => {
         onClose();

@@ -11,7 +11,7 @@ import {selectLocationTree} from '../../Stores/OpenProject/Selectors';
 import type {RequestOutcome} from '../../Stores/Request';
 import {StructureActions} from '../../Stores/Structure/Actions';
 import {DeleteLocationDialog} from './DeleteLocationDialog';
-import {useReopenWarning} from './useReopenWarning';
+import {useReopenWarning} from '../Shared/useReopenWarning';
 
 type Addition = {type: 'add'; parentId: string | null; kind: LocationKind};
 export type LocationEdit = Addition | {type: 'rename' | 'duplicate' | 'delete'; locationId: string};
@@ -110,12 +110,11 @@ type NameDialogProps = {
 function NameDialog({
   paragraphs = [],
   initialName,
-  submitLabel,
   onSubmit,
   ...props
 }: NameDialogProps) {
   const {t} = useTranslation();
-  const {message, confirmLabel} = useReopenWarning(paragraphs, submitLabel);
+  const message = useReopenWarning(paragraphs);
   return (
     <TextPromptDialog
       {...props}
@@ -123,7 +122,6 @@ function NameDialog({
       label={t('structure.name')}
       schema={requiredNameSchema}
       initialText={initialName}
-      submitLabel={confirmLabel}
       onSubmit={async name => (await onSubmit(name)).isOk}
     />
   );

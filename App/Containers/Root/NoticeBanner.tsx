@@ -1,6 +1,6 @@
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, StyleSheet} from 'react-native';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import DropdownAlert, {type DropdownAlertData} from 'react-native-dropdownalert';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -10,7 +10,7 @@ import {selectLatestNotice} from '../../Stores/Notice/Selectors';
 import {Colors, CommonStyles, Fonts, Spacing} from '../../Theme';
 
 const ALERT_TYPES = {positive: 'success', negative: 'error', neutral: 'info'};
-const DISPLAY_DURATIONS_MS = {positive: 3000, negative: 8000, neutral: 5000};
+const DISPLAY_DURATIONS_MS = {positive: 2000, negative: 8000, neutral: 5000};
 
 export function NoticeBanner() {
   const {i18n} = useTranslation();
@@ -30,7 +30,10 @@ export function NoticeBanner() {
     }
   }, [i18n, notice]);
 
+  // The banner covers the header, so a success lets touches through. Other notices close on touch.
+  const touchStyle = notice?.tone === 'positive' ? styles.untouchable : styles.touchable;
   return (
+    <View testID="notice-layer" style={[StyleSheet.absoluteFill, touchStyle]}>
     <DropdownAlert
       alert={showAlert => {
         showAlertRef.current = showAlert;
@@ -53,10 +56,13 @@ export function NoticeBanner() {
         />
       )}
     />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  touchable: {pointerEvents: 'box-none'},
+  untouchable: {pointerEvents: 'none'},
   alert: {padding: Spacing.lg},
   content: {...CommonStyles.cappedWidth, ...CommonStyles.row},
   message: {...Fonts.bodyStrong, color: Colors.onStrong},

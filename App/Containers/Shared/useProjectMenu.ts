@@ -1,11 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
+import compact from 'lodash/compact';
 import {useTranslation} from 'react-i18next';
+import {useStore} from 'react-redux';
 
 import {useConfirm} from '../../Components/ConfirmProvider';
 import type {MenuItem} from '../../Components/OverflowMenu';
+import {countOpenTaps} from '../../Models/Completion';
 import type {Project} from '../../Models/Records';
 import {useRequest} from '../../Stores/Hooks';
+import {selectProject, selectStatusCounts} from '../../Stores/OpenProject/Selectors';
 import {ProjectActions} from '../../Stores/Project/Actions';
+import {selectProjectProgress} from '../../Stores/ProjectList/Selectors';
+import type {RootState} from '../../Stores/RootState';
 import type {Navigation} from '../Root/Routes';
 
 type Callbacks = {
@@ -18,6 +24,7 @@ type Callbacks = {
 export function useProjectMenu(project: Project, {onRepeat, onRemove}: Callbacks) {
   const {t} = useTranslation();
   const navigation = useNavigation<Navigation>();
+  const store = useStore<RootState>();
   const confirm = useConfirm();
   const [archiveProject] = useRequest(ProjectActions.archive);
   const [unarchiveProject] = useRequest(ProjectActions.unarchive);
@@ -25,9 +32,14 @@ export function useProjectMenu(project: Project, {onRepeat, onRemove}: Callbacks
   const isArchived = project.status === 'archived';
 
   async function confirmArchive() {
+    const openTapCount = selectOpenTapCount(store.getState(), project.id);
+    const paragraphs = compact([
+      openTapCount > 0 && t('projectActions.archiveOpenTaps', {count: openTapCount}),
+      t('projectActions.archiveMessage'),
+    ]);
     const isConfirmed = await confirm({
       title: t('projectActions.archiveTitle', {name: project.name}),
-      message: t('projectActions.archiveMessage'),
+      message: paragraphs.join('\n\n'),
       confirmLabel: t('projectActions.archive'),
     });
     if (isConfirmed) {
@@ -74,4 +86,12 @@ export function useProjectMenu(project: Project, {onRepeat, onRemove}: Callbacks
   ];
 
   return {menuItems, archiveItem};
+}
+
+function selectOpenTapCount(state: RootState, projectId: string): number {
+  const counts =
+    selectProject(state)?.id === projectId
+      ? selectStatusCounts(state)
+      : selectProjectProgress(state, projectId)?.counts;
+  return counts ? countOpenTaps(counts) : 0;
 }

@@ -7,12 +7,13 @@ import {Card, RowCard} from '../../Components/Card';
 import {Icon} from '../../Components/Icon';
 import {ProgressBar} from '../../Components/ProgressBar';
 import {useAppSelector} from '../../Stores/Hooks';
-import {selectPullProgress, selectReceivedCount} from '../../Stores/Sync/Selectors';
+import {selectIsOnline} from '../../Stores/Phone/Selectors';
+import {selectPullProgress, selectReceivedCount, selectWaitingCount} from '../../Stores/Sync/Selectors';
 import {Colors, CommonStyles} from '../../Theme';
 import {styles} from './SyncStatusScreenStyle';
 import {useProblemRows} from './useProblemRows';
 
-/** Sits above the project list, and renders nothing while the list can be trusted. */
+/** Sits above the project list, and shows an incomplete pull, sync problems and unsent offline work. */
 export function SyncBanner() {
   const {t} = useTranslation();
   const pullProgress = useAppSelector(selectPullProgress);
@@ -31,7 +32,29 @@ export function SyncBanner() {
       />
     );
   }
-  return problemRows.length > 0 ? <RowCard>{problemRows}</RowCard> : null;
+  return (
+    <>
+      {problemRows.length > 0 && <RowCard>{problemRows}</RowCard>}
+      <OfflineLine />
+    </>
+  );
+}
+
+function OfflineLine() {
+  const {t} = useTranslation();
+  const isOnline = useAppSelector(selectIsOnline);
+  const waitingCount = useAppSelector(selectWaitingCount);
+  if (isOnline || waitingCount === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.offlineLine}>
+      <Icon name="cloud-off-outline" size={18} color={Colors.textMuted} />
+      <AppText variant="caption" color={Colors.textMuted} style={CommonStyles.fill}>
+        {t('syncBanner.offline', {count: waitingCount})}
+      </AppText>
+    </View>
+  );
 }
 
 // The server does not say how many records are left, so the bar has no end.

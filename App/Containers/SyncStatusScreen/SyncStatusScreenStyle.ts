@@ -11,6 +11,7 @@ export const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: Metrics.pillRadius,
   },
+  offlineLine: {flexDirection: 'row', alignItems: 'center', gap: Spacing.sm},
   summary: {padding: Spacing.lg, gap: Spacing.md},
   textStack: {gap: Spacing.xs},
   sectionHeader: {gap: Spacing.xs, paddingTop: Spacing.xs},

@@ -3,8 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../Components/ConfirmProvider';
 import type {Tap} from '../../Models/Records';
 import {useAppSelector, useRequest} from '../../Stores/Hooks';
-import {selectHistoryByTapId, selectProject} from '../../Stores/OpenProject/Selectors';
+import {selectHistoryByTapId} from '../../Stores/OpenProject/Selectors';
 import {TapActions} from '../../Stores/Tap/Actions';
+import {useReopenWarning} from '../Shared/useReopenWarning';
 
 /** The returned function asks for confirmation, and resolves to whether the tap was deleted. */
 export function useDeleteTap(tap: Tap): () => Promise<boolean> {
@@ -12,17 +13,17 @@ export function useDeleteTap(tap: Tap): () => Promise<boolean> {
   const confirm = useConfirm();
   const [requestDeletion] = useRequest(TapActions.delete);
   const history = useAppSelector(state => selectHistoryByTapId(state).get(tap.id)) ?? [];
-  const isCompleted = useAppSelector(state => selectProject(state)?.status === 'completed');
+  const runCount = history.filter(entry => entry.kind === 'run').length;
+  const message = useReopenWarning([
+    runCount > 0
+      ? t('tapEditor.deleteMessageWithRuns', {count: runCount})
+      : t('tapEditor.deleteMessage'),
+  ]);
 
   return async function deleteTap() {
-    const runCount = history.filter(entry => entry.kind === 'run').length;
-    const consequence =
-      runCount > 0
-        ? t('tapEditor.deleteMessageWithRuns', {count: runCount})
-        : t('tapEditor.deleteMessage');
     const isConfirmed = await confirm({
       title: t('tapEditor.deleteTitle', {label: tap.label}),
-      message: isCompleted ? `${consequence} ${t('openProject.reopenMessage')}` : consequence,
+      message,
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });

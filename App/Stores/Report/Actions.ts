@@ -7,7 +7,8 @@ import type {ReportGeneration, ReportPreview, ReportTarget} from './InitialState
 export type GenerateOptions = ReportTarget & {allowsMissingData: boolean};
 
 export type GenerateResult =
-  {status: 'saved' | 'notSaved'} | {status: 'needsConfirmation'; isIssuerMissing: boolean; missingImages: MissingImages};
+  | {status: 'saved' | 'notSaved'}
+  | {status: 'needsConfirmation'; isIssuerMissing: boolean; missingImages: MissingImages};
 
 export type ShareOptions = {reportId: string; isAfterDialog: boolean};
 

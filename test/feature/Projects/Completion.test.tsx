@@ -80,13 +80,44 @@ describe('completing', () => {
   });
 });
 
+describe('the closing work of a completed project', () => {
+  const project = {...COMPLETED_SAMPLE.project, heaterReset: false};
+
+  it('shows the stored answers', async () => {
+    await openSampleProject({...COMPLETED_SAMPLE, project});
+
+    await press('Closing work');
+
+    const question = within(screen.getByLabelText('Is the water heater set back?'));
+    expect(question.getByRole('radio', {name: 'No'})).toBeChecked();
+  });
+
+  it('stores a corrected answer and keeps status and completedAt', async () => {
+    const {loadContents} = await openSampleProject({...COMPLETED_SAMPLE, project});
+    await press('Closing work');
+    answerQuestion('Is the water heater set back?', 'Yes');
+
+    await press('Save');
+
+    expect((await loadContents())?.project).toMatchObject({...project, heaterReset: true});
+  });
+});
+
 describe('a completed project', () => {
+  it('warns in the dialog that a change of the structure reopens it', async () => {
+    await openSampleProject(COMPLETED_SAMPLE);
+
+    await page.selectLocationAction('Floor 1', 'Rename');
+
+    expect(getActiveLayer().getByText(/This makes it active again/)).toBeOnTheScreen();
+  });
+
   it('reopens when a change of the structure is confirmed', async () => {
     const {loadContents} = await openSampleProject(COMPLETED_SAMPLE);
     await page.selectLocationAction('Floor 1', 'Rename');
     await typeText('Name', 'Ground floor');
 
-    await press('Save and reopen');
+    await press('Save');
 
     expect((await loadContents())?.project.status).toBe('active');
   });
@@ -95,7 +126,7 @@ describe('a completed project', () => {
     const {loadContents} = await openSampleProject(COMPLETED_SAMPLE);
     await page.selectLocationAction('Floor 1', 'Rename');
 
-    await press('Save and reopen');
+    await press('Save');
 
     expect((await loadContents())?.project.status).toBe('completed');
   });
