@@ -1,11 +1,7 @@
-import chunk from 'lodash/chunk';
-
 import {createDelete, type RecordChange} from '../Models/RecordChange';
 import type {Entity} from '../Models/Records';
+import {queryByIds} from './SyncedRows';
 import type {UserDatabase} from './UserDatabase';
-
-// SQLite 3.18 takes at most 999 parameters.
-const MAX_IDS_PER_QUERY = 500;
 
 /** The changes that delete the taps with their runs, skips and photos. */
 export async function loadTapDeletion(
@@ -36,15 +32,10 @@ async function loadDeletions(
   parentColumn: 'projectId' | 'tapId',
   parentIds: string[],
 ): Promise<RecordChange[]> {
-  const queries = entities.flatMap(entity =>
-    chunk(parentIds, MAX_IDS_PER_QUERY).map(async ids => {
-      const rows = await database.sql.query<{id: string}>(
-        `SELECT id FROM ${entity}
-         WHERE deleted = 0 AND ${parentColumn} IN (${ids.map(() => '?').join(', ')})`,
-        ids,
-      );
-      return rows.map(row => createDelete(entity, row.id));
-    }),
-  );
+  const queries = entities.map(async entity => {
+    const sqlPrefix = `SELECT id FROM ${entity} WHERE deleted = 0 AND ${parentColumn}`;
+    const rows = await queryByIds<{id: string}>(database, sqlPrefix, parentIds);
+    return rows.map(row => createDelete(entity, row.id));
+  });
   return (await Promise.all(queries)).flat();
 }

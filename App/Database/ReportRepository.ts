@@ -1,13 +1,11 @@
-import chunk from 'lodash/chunk';
-
 import type {Report, Run, RunReadings} from '../Models/Records';
 import type {ReportRecords} from '../Models/ReportOverview';
+import type {SqlRow} from '../Services/SqlDatabase';
 import {decodeRows} from './Columns';
 import {loadProjectContents} from './ProjectContentsRepository';
 import {OF_PROJECT_TAPS, selectRecord, selectRecords} from './SelectRecords';
+import {queryByIds} from './SyncedRows';
 import type {UserDatabase} from './UserDatabase';
-
-const RUNS_PER_QUERY = 200;
 
 export type ReportSnapshot = ReportRecords & {
   /** Newest first. */
@@ -40,16 +38,8 @@ export async function loadReadings(
   database: UserDatabase,
   runIds: string[],
 ): Promise<Map<string, RunReadings>> {
-  const readingsByRunId = new Map<string, RunReadings>();
-  for (const ids of chunk(runIds, RUNS_PER_QUERY)) {
-    const placeholders = ids.map(() => '?').join(', ');
-    const rows = await database.sql.query(
-      `SELECT id, readingTimesMs, readingTempsC FROM run WHERE id IN (${placeholders})`,
-      ids,
-    );
-    for (const {id, ...readings} of decodeRows<Pick<Run, 'id'> & RunReadings>('run', rows)) {
-      readingsByRunId.set(id, readings);
-    }
-  }
-  return readingsByRunId;
+  const sqlPrefix = 'SELECT id, readingTimesMs, readingTempsC FROM run WHERE id';
+  const rows = await queryByIds<SqlRow>(database, sqlPrefix, runIds);
+  const runs = decodeRows<Pick<Run, 'id'> & RunReadings>('run', rows);
+  return new Map(runs.map(({id, ...readings}) => [id, readings]));
 }

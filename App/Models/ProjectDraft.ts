@@ -1,9 +1,14 @@
-import pickBy from 'lodash/pickBy';
 import {z} from 'zod';
 
 import {UNANSWERED_CLOSING_WORK} from './Completion';
 import {getNextSortIndex} from './LocationTree';
-import {createDelete, createInsert, createUpdate, type RecordChange} from './RecordChange';
+import {
+  createDelete,
+  createInsert,
+  createUpdate,
+  pickChangedFields,
+  type RecordChange,
+} from './RecordChange';
 import type {Contact, ProjectContents} from './Records';
 import type {CreateId} from './StructureChanges';
 import {optionalEmailSchema, optionalNameSchema, requiredNameSchema} from './TextSchemas';
@@ -109,12 +114,12 @@ export function buildProjectUpdates(
   const storedContactChanges = original.contacts.map(contact => {
     const draft = contacts.find(({contactId}) => contactId === contact.id);
     return draft
-      ? createUpdate('contact', contact.id, pickChanged(toContactFields(draft), contact))
+      ? createUpdate('contact', contact.id, pickChangedFields(toContactFields(draft), contact))
       : createDelete('contact', contact.id);
   });
   const newContacts = contacts.filter(({contactId}) => contactId === null);
   return [
-    createUpdate('project', projectId, pickChanged(fields, original.project)),
+    createUpdate('project', projectId, pickChangedFields(fields, original.project)),
     ...storedContactChanges,
     ...buildContactInserts(newContacts, projectId, getNextSortIndex(original.contacts), createId),
   ].filter(change => Object.keys(change.fields).length > 0);
@@ -143,8 +148,4 @@ function toContactFields(draft: ContactDraft): Pick<Contact, 'name' | 'role' | '
     phone: draft.phone || null,
     email: draft.email || null,
   };
-}
-
-function pickChanged<Fields extends object>(fields: Fields, original: Fields): Partial<Fields> {
-  return pickBy(fields, (value, key) => value !== original[key as keyof Fields]);
 }

@@ -1,3 +1,5 @@
+import pickBy from 'lodash/pickBy';
+
 import type {Entity, RecordByEntity} from './Records';
 
 type UpdateFields<E extends Entity> = Partial<Omit<RecordByEntity[E], 'id'> & {deleted: boolean}>;
@@ -26,4 +28,11 @@ export function createUpdate<E extends Entity>(
 /** A soft delete of this record alone. The caller adds one for each descendant. */
 export function createDelete(entity: Entity, id: string): RecordChange {
   return {type: 'update', entity, id, fields: {deleted: true}};
+}
+
+export function pickChangedFields<Fields extends object>(
+  fields: Fields,
+  original: NoInfer<Fields>,
+): Partial<Fields> {
+  return pickBy(fields, (value, key) => value !== original[key as keyof Fields]);
 }

@@ -1,4 +1,3 @@
-import pickBy from 'lodash/pickBy';
 import {z} from 'zod';
 
 import {TAP_TYPES, type Tap} from './Records';
@@ -15,10 +14,6 @@ export type TapFormValues = z.output<typeof tapFormSchema>;
 
 export function getFormValues({label, type, locationId, notes}: Tap): TapFormValues {
   return {label, type, locationId, notes};
-}
-
-export function getChangedValues(tap: Tap, values: TapFormValues): Partial<TapFormValues> {
-  return pickBy(values, (value, name) => value !== tap[name as keyof TapFormValues]);
 }
 
 /** `typeName`, or `typeName 2` and so on if a sibling has that label. */

@@ -4,29 +4,20 @@ import {v4 as createUuid} from 'uuid';
 import {selectRecord} from '../Database/SelectRecords';
 import {loadTapPhotos} from '../Database/TapRepository';
 import {getCorrectedNowMs} from '../Database/UserDatabase';
-import {
-  getPhotoPath,
-  getThumbnailPath,
-  PHOTO_MAX_SIDE_PX,
-  THUMBNAIL_MAX_SIDE_PX,
-} from '../Models/MediaPaths';
+import {getPhotoPath, getThumbnailPath, PHOTO_MAX_SIDE_PX} from '../Models/MediaPaths';
 import {createInsert, createUpdate} from '../Models/RecordChange';
 import {getRemainingPhotoCount, MAX_PHOTOS_PER_TAP} from '../Models/TapPhoto';
 import type {ResizeOptions} from '../Services/ImageProcessor';
+import {saveThumbnail} from '../Services/SaveThumbnail';
 import type {Services} from '../Services/Services';
 import {NoticeActions} from '../Stores/Notice/Actions';
 import {TapActions, type LibraryImportResult, type TapReference} from '../Stores/Tap/Actions';
-import {deleteUnusedFile} from './deleteUnusedFile';
+import {deleteUnusedFile} from './DeleteUnusedFile';
 import {takeRequest, type Saga} from './Effects';
 import {saveChanges} from './OpenProjectSaga';
 import type {UserContext} from './UserContext';
 
 const PHOTO_OPTIONS: ResizeOptions = {maxSidePx: PHOTO_MAX_SIDE_PX, format: 'jpeg', quality: 0.8};
-const THUMBNAIL_OPTIONS: ResizeOptions = {
-  maxSidePx: THUMBNAIL_MAX_SIDE_PX,
-  format: 'jpeg',
-  quality: 0.6,
-};
 
 export function* watchPhotos(context: UserContext): Saga {
   const {services, database} = context;
@@ -120,13 +111,10 @@ function* addPhoto(
 }
 
 function* savePhotoFiles(services: Services, sourceUri: string, path: string): Saga<boolean> {
-  const {imageProcessor, fileStore, crashReporter} = services;
+  const {imageProcessor, crashReporter} = services;
   try {
     yield* call(() => imageProcessor.saveResizedImage(sourceUri, path, PHOTO_OPTIONS));
-    const uri = fileStore.getUri(path);
-    yield* call(() =>
-      imageProcessor.saveResizedImage(uri, getThumbnailPath(path), THUMBNAIL_OPTIONS),
-    );
+    yield* call(saveThumbnail, services, path);
     return true;
   } catch (error) {
     crashReporter.recordError('app', error);

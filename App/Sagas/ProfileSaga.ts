@@ -12,7 +12,7 @@ import type {ResizeOptions} from '../Services/ImageProcessor';
 import type {PhotoSource} from '../Services/PhotoSource';
 import {ProfileActions, type LogoPick, type ProfileEdit} from '../Stores/Profile/Actions';
 import {RecordActions} from '../Stores/Records/Actions';
-import {deleteUnusedFile} from './deleteUnusedFile';
+import {deleteUnusedFile} from './DeleteUnusedFile';
 import {takeRequest, type Saga} from './Effects';
 import {saveChanges} from './OpenProjectSaga';
 import type {UserContext} from './UserContext';

@@ -7,6 +7,7 @@ import type {ReportData} from '../Reports/ReportData';
 import {layOutReport, renderReportHtml} from '../Reports/ReportDocument';
 import {ReportActions} from '../Stores/Report/Actions';
 import type {ReportTarget} from '../Stores/Report/InitialState';
+import {deleteUnusedFile} from './DeleteUnusedFile';
 import type {Saga} from './Effects';
 import {loadReportAssets} from './ReportAssetsSaga';
 import type {UserContext} from './UserContext';
@@ -22,14 +23,14 @@ type PreviewFile = {html: string; path: string};
 export function* processPreviewJobs(context: UserContext, jobs: Channel<PreviewJob>): Saga {
   let file: PreviewFile | null = null;
   // Removes the preview of an app that was killed on the Report screen.
-  yield* deleteFiles(context, getPreviewDirectory(context));
+  yield* call(deleteUnusedFile, context.services, getPreviewDirectory(context));
   while (true) {
     const job = yield* take(jobs);
     if (job.type === 'print') {
       file = yield* showPreview(context, job, file);
     } else {
       file = null;
-      yield* deleteFiles(context, getPreviewDirectory(context));
+      yield* call(deleteUnusedFile, context.services, getPreviewDirectory(context));
     }
   }
 }
@@ -54,7 +55,7 @@ function* showPreview(
     };
     yield* put(ReportActions.previewChanged({target, preview}));
     if (previousFile && previousFile !== file) {
-      yield* deleteFiles(context, previousFile.path);
+      yield* call(deleteUnusedFile, context.services, previousFile.path);
     }
     return file;
   } catch (error) {
@@ -70,14 +71,6 @@ function* printPreview(context: UserContext, html: string): Saga<PreviewFile> {
   const path = `${getPreviewDirectory(context)}/${createUuid()}.pdf`;
   yield* call(async () => fileStore.importFile(await pdfGenerator.generatePdf(html), path));
   return {html, path};
-}
-
-function* deleteFiles({services}: UserContext, path: string): Saga {
-  try {
-    yield* call(() => services.fileStore.deletePath(path));
-  } catch (error) {
-    services.crashReporter.recordError('app', error);
-  }
 }
 
 function getPreviewDirectory({session}: UserContext): string {

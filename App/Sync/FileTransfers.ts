@@ -9,17 +9,11 @@ import {
   type LocalFile,
   type RemoteFile,
 } from '../Database/TransferRepository';
-import {
-  getLogoPath,
-  getPhotoPath,
-  getReportPath,
-  getThumbnailPath,
-  THUMBNAIL_MAX_SIDE_PX,
-} from '../Models/MediaPaths';
+import {getLogoPath, getPhotoPath, getReportPath, getThumbnailPath} from '../Models/MediaPaths';
 import {createFailure, type FailureReason, type SyncFailure} from '../Models/SyncRecords';
 import {ApiError} from '../Services/ApiClient';
-import type {ResizeOptions} from '../Services/ImageProcessor';
 import type {MediaType} from '../Services/MediaTransfer';
+import {saveThumbnail} from '../Services/SaveThumbnail';
 import type {SyncContext} from './SyncContext';
 import {classifyError} from './SyncErrors';
 
@@ -27,12 +21,6 @@ const MEDIA_TYPES: Record<FileEntity, MediaType> = {
   profile: 'image/png',
   photo: 'image/jpeg',
   report: 'application/pdf',
-};
-
-const THUMBNAIL_OPTIONS: ResizeOptions = {
-  maxSidePx: THUMBNAIL_MAX_SIDE_PX,
-  format: 'jpeg',
-  quality: 0.6,
 };
 
 /** Returns a failure that a repeat would meet again, and throws a temporary one. */
@@ -63,13 +51,12 @@ export async function downloadFile(
   context: SyncContext,
   file: RemoteFile,
 ): Promise<SyncFailure | null> {
-  const {fileStore, imageProcessor, mediaTransfer} = context.services;
+  const {mediaTransfer} = context.services;
   const path = getDownloadPath(context.session.userId, file);
   try {
     await mediaTransfer.downloadFile(context.session.token, file.remoteKey, path);
     if (file.entity === 'photo') {
-      const uri = fileStore.getUri(path);
-      await imageProcessor.saveResizedImage(uri, getThumbnailPath(path), THUMBNAIL_OPTIONS);
+      await saveThumbnail(context.services, path);
     }
     await saveLocalPath(context.database, file, path);
     return null;

@@ -36,20 +36,21 @@ import {useDiscardGuard} from '../Shared/useDiscardGuard';
 import {RangePreview} from './RangePreview';
 import {TapCountCard} from './TapCountCard';
 
+const INITIAL_KIND = 'room';
 const INITIAL_TAP_COUNTS: TapCounts = {washbasin: 1, shower: 0, kitchenSink: 0, other: 0};
 
-type Props = {projectId: string; parent: LocationNode | null; initialKind: RangeKind};
+type Props = {projectId: string; parent: LocationNode | null};
 
-export function AddManyForm({projectId, parent, initialKind}: Props) {
+export function AddManyForm({projectId, parent}: Props) {
   const {t} = useTranslation();
   const navigation = useNavigation<Navigation>();
   const confirmReopen = useConfirmReopen();
   const [addLocations, isSaving] = useRequest(StructureActions.addLocations);
-  const [kind, setKind] = useState(initialKind);
+  const [kind, setKind] = useState<RangeKind>(INITIAL_KIND);
   const [tapCounts, setTapCounts] = useState(INITIAL_TAP_COUNTS);
   const {control, handleSubmit, getValues, setValue, setFocus, clearErrors, formState} = useForm({
     resolver: zodResolver(locationRangeSchema),
-    defaultValues: {prefix: t(`addMany.defaultPrefix.${initialKind}`), first: '', last: ''},
+    defaultValues: {prefix: t(`addMany.defaultPrefix.${INITIAL_KIND}`), first: '', last: ''},
     mode: 'onTouched',
   });
   const allowLeaving = useDiscardGuard(formState.isDirty || tapCounts !== INITIAL_TAP_COUNTS);

@@ -24,7 +24,15 @@ type Props = {
   children: ReactNode;
 };
 
-export function ClosingWorkDialog({title, confirmLabel, initialAnswers, isSaving, onSubmit, onClose, children}: Props) {
+export function ClosingWorkDialog({
+  title,
+  confirmLabel,
+  initialAnswers,
+  isSaving,
+  onSubmit,
+  onClose,
+  children,
+}: Props) {
   const {t} = useTranslation();
   const [answers, setAnswers] = useState(initialAnswers);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
@@ -77,4 +85,3 @@ function ClosingWorkQuestions({answers, onChange}: QuestionsProps) {
     );
   });
 }
-

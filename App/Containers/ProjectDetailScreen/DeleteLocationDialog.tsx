@@ -24,9 +24,7 @@ export function DeleteLocationDialog({node, onClose}: Props) {
   const noTapsMessage = t(
     node.children.length > 0 ? 'structure.deleteWithoutTaps' : 'structure.deleteEmpty',
   );
-  const message = useReopenWarning(
-    [taps.length > 0 ? cascadeMessage : noTapsMessage],
-  );
+  const message = useReopenWarning([taps.length > 0 ? cascadeMessage : noTapsMessage]);
   return (
     <ConfirmDialog
       title={t('projectActions.deleteTitle', {name: node.location.name})}

@@ -10,8 +10,8 @@ import {useAppSelector, useRequest} from '../../Stores/Hooks';
 import {selectLocationTree} from '../../Stores/OpenProject/Selectors';
 import type {RequestOutcome} from '../../Stores/Request';
 import {StructureActions} from '../../Stores/Structure/Actions';
-import {DeleteLocationDialog} from './DeleteLocationDialog';
 import {useReopenWarning} from '../Shared/useReopenWarning';
+import {DeleteLocationDialog} from './DeleteLocationDialog';
 
 type Addition = {type: 'add'; parentId: string | null; kind: LocationKind};
 export type LocationEdit = Addition | {type: 'rename' | 'duplicate' | 'delete'; locationId: string};
@@ -107,12 +107,7 @@ type NameDialogProps = {
   onClose: () => void;
 };
 
-function NameDialog({
-  paragraphs = [],
-  initialName,
-  onSubmit,
-  ...props
-}: NameDialogProps) {
+function NameDialog({paragraphs = [], initialName, onSubmit, ...props}: NameDialogProps) {
   const {t} = useTranslation();
   const message = useReopenWarning(paragraphs);
   return (

@@ -1,10 +1,9 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Callout} from '../../Components/Callout';
 import type {ProjectDetails} from '../../Models/ProjectDraft';
 import type {TapStatus} from '../../Models/TapStatus';
+import {ArchivedCallout} from '../Shared/ArchivedCallout';
 import {CompletionCallout} from './CompletionCallout';
 import {CustomerCard} from './CustomerCard';
 import type {TreeMode} from './LocationRow';
@@ -33,12 +32,9 @@ export const TreeHeader = memo(function TreeHeader({
   onFilter,
   onReorder,
 }: Props) {
-  const {t} = useTranslation();
   return (
     <View style={styles.listHeader}>
-      {mode === 'readOnly' && (
-        <Callout tone="neutral" icon="lock-outline" message={t('errors.archived')} />
-      )}
+      {mode === 'readOnly' && <ArchivedCallout />}
       <CompletionCallout project={project} />
       {/* The summary's filter would hide the siblings that a row moves past. */}
       {mode !== 'reorder' && (

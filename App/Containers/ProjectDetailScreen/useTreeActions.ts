@@ -44,7 +44,7 @@ export function useTreeActions(
       },
       addMany(parentId: string | null) {
         expectAddition();
-        navigation.navigate('AddMany', {projectId, parentId, kind: 'room'});
+        navigation.navigate('AddMany', {projectId, parentId});
       },
       startRun: (locationId: string) => startWizard({projectId, locationId}),
       async moveRow(move: Move) {

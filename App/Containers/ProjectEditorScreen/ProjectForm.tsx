@@ -5,7 +5,6 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Button} from '../../Components/Button';
-import {Callout} from '../../Components/Callout';
 import {Card} from '../../Components/Card';
 import {FormScrollContent} from '../../Components/FormScrollContent';
 import {HeaderBar} from '../../Components/HeaderBar';
@@ -13,6 +12,7 @@ import {Screen} from '../../Components/Screen';
 import {SectionLabel} from '../../Components/SectionLabel';
 import {projectDraftSchema, type ProjectDraft} from '../../Models/ProjectDraft';
 import type {Navigation} from '../Root/Routes';
+import {ArchivedCallout} from '../Shared/ArchivedCallout';
 import {useDiscardGuard} from '../Shared/useDiscardGuard';
 import {ContactFields} from './ContactFields';
 import {styles} from './ProjectEditorScreenStyle';
@@ -59,9 +59,7 @@ export function ProjectForm({title, initialDraft, isReadOnly, onSave}: Props) {
       }
     >
       <FormScrollContent>
-        {isReadOnly && (
-          <Callout tone="neutral" icon="lock-outline" message={t('errors.archived')} />
-        )}
+        {isReadOnly && <ArchivedCallout />}
         <Card>
           <ProjectField
             {...fieldProps}

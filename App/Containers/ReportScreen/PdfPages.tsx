@@ -5,7 +5,7 @@ import type {PdfViewProps} from '../../Services/Views';
 import {CommonStyles} from '../../Theme';
 import {styles} from './ReportScreenStyle';
 
-/** The PDF view on a ground that sets off the white sheets. */
+/** The PDF view on a background that contrasts with the white pages. */
 export function PdfPages(props: PdfViewProps) {
   const {PdfView} = useViews();
   return (

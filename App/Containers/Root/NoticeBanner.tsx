@@ -34,28 +34,28 @@ export function NoticeBanner() {
   const touchStyle = notice?.tone === 'positive' ? styles.untouchable : styles.touchable;
   return (
     <View testID="notice-layer" style={[StyleSheet.absoluteFill, touchStyle]}>
-    <DropdownAlert
-      alert={showAlert => {
-        showAlertRef.current = showAlert;
-      }}
-      updateStatusBar={false}
-      successColor={Colors.passed}
-      errorColor={Colors.failed}
-      infoColor={Colors.text}
-      messageNumberOfLines={6}
-      messageTextStyle={styles.message}
-      alertViewStyle={{...styles.alert, paddingTop: insets.top + Spacing.lg}}
-      safeViewStyle={styles.content}
-      // The message is announced when it appears, and the banner stays mounted off screen.
-      animatedViewProps={{'aria-hidden': true}}
-      alertTouchableOpacityProps={{focusable: false}}
-      renderImage={({type}) => (
-        <Icon
-          name={type === ALERT_TYPES.positive ? 'check-circle' : 'alert-circle'}
-          color={Colors.onStrong}
-        />
-      )}
-    />
+      <DropdownAlert
+        alert={showAlert => {
+          showAlertRef.current = showAlert;
+        }}
+        updateStatusBar={false}
+        successColor={Colors.passed}
+        errorColor={Colors.failed}
+        infoColor={Colors.text}
+        messageNumberOfLines={6}
+        messageTextStyle={styles.message}
+        alertViewStyle={{...styles.alert, paddingTop: insets.top + Spacing.lg}}
+        safeViewStyle={styles.content}
+        // The message is announced when it appears, and the banner stays mounted off screen.
+        animatedViewProps={{'aria-hidden': true}}
+        alertTouchableOpacityProps={{focusable: false}}
+        renderImage={({type}) => (
+          <Icon
+            name={type === ALERT_TYPES.positive ? 'check-circle' : 'alert-circle'}
+            color={Colors.onStrong}
+          />
+        )}
+      />
     </View>
   );
 }

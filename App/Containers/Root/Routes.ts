@@ -1,7 +1,5 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
-import type {LocationKind} from '../../Models/Records';
-
 export type RouteParams = {
   SignIn: undefined;
   PasswordReset: {email: string};
@@ -9,7 +7,7 @@ export type RouteParams = {
   /** Without `projectId` it creates a project. */
   ProjectEditor: {projectId?: string};
   ProjectDetail: {projectId: string};
-  AddMany: {projectId: string; parentId: string | null; kind: LocationKind};
+  AddMany: {projectId: string; parentId: string | null};
   /** With `locationId` it creates a tap there. */
   TapEditor: {projectId: string; tapId: string} | {projectId: string; locationId: string};
   Camera: {projectId: string; tapId: string};

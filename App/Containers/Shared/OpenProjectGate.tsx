@@ -13,6 +13,7 @@ import {OpenProjectActions} from '../../Stores/OpenProject/Actions';
 import {selectLoadStatus} from '../../Stores/OpenProject/Selectors';
 import type {RootState} from '../../Stores/RootState';
 import type {Navigation} from '../Root/Routes';
+import {MissingRecordScreen} from './MissingRecordScreen';
 
 type Props = {projectId: string; title: string; children: ReactNode};
 
@@ -35,18 +36,21 @@ export function OpenProjectGate({projectId, title, children}: Props) {
   if (status === 'ready') {
     return children;
   }
+  if (status === 'missing') {
+    return (
+      <MissingRecordScreen
+        headerTitle={title}
+        icon="folder-remove-outline"
+        title={t('openProject.missingTitle')}
+        message={t('openProject.missingMessage')}
+        actionLabel={t('openProject.missingAction')}
+        onAction={navigation.popToTop}
+      />
+    );
+  }
   return (
     <Screen header={<HeaderBar title={title} onBack={navigation.goBack} />}>
       {status === 'loading' && <LoadingState />}
-      {status === 'missing' && (
-        <EmptyState
-          icon="folder-remove-outline"
-          title={t('openProject.missingTitle')}
-          message={t('openProject.missingMessage')}
-        >
-          <Button label={t('openProject.missingAction')} onPress={navigation.popToTop} />
-        </EmptyState>
-      )}
       {status === 'error' && (
         <EmptyState
           tone="negative"

@@ -8,7 +8,11 @@ import {Icon} from '../../Components/Icon';
 import {ProgressBar} from '../../Components/ProgressBar';
 import {useAppSelector} from '../../Stores/Hooks';
 import {selectIsOnline} from '../../Stores/Phone/Selectors';
-import {selectPullProgress, selectReceivedCount, selectWaitingCount} from '../../Stores/Sync/Selectors';
+import {
+  selectPullProgress,
+  selectReceivedCount,
+  selectWaitingCount,
+} from '../../Stores/Sync/Selectors';
 import {Colors, CommonStyles} from '../../Theme';
 import {styles} from './SyncStatusScreenStyle';
 import {useProblemRows} from './useProblemRows';

@@ -9,9 +9,9 @@ import {HeaderBar} from '../../Components/HeaderBar';
 import {IconButton} from '../../Components/IconButton';
 import {Screen} from '../../Components/Screen';
 import {reopensProject} from '../../Models/ProjectWriteRules';
-import {createUpdate} from '../../Models/RecordChange';
+import {createUpdate, pickChangedFields} from '../../Models/RecordChange';
 import type {Tap} from '../../Models/Records';
-import {getChangedValues, getFormValues, type TapFormValues} from '../../Models/TapForm';
+import {getFormValues, type TapFormValues} from '../../Models/TapForm';
 import {useAppSelector, useRequest} from '../../Stores/Hooks';
 import {selectIsArchived} from '../../Stores/OpenProject/Selectors';
 import {TapActions} from '../../Stores/Tap/Actions';
@@ -39,7 +39,7 @@ export function StoredTapEditor({tap}: {tap: Tap}) {
   const allowLeaving = useDiscardGuard(isDirty);
 
   async function saveValues(values: TapFormValues): Promise<boolean> {
-    const changedValues = getChangedValues(tap, values);
+    const changedValues = pickChangedFields(values, tap);
     if (isEmpty(changedValues)) {
       return true;
     }

@@ -1,14 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '../../Components/Button';
-import {EmptyState} from '../../Components/EmptyState';
-import {HeaderBar} from '../../Components/HeaderBar';
-import {Screen} from '../../Components/Screen';
 import {useAppSelector} from '../../Stores/Hooks';
 import {selectTapsById} from '../../Stores/OpenProject/Selectors';
 import type {TapReference} from '../../Stores/Tap/Actions';
 import type {ScreenProps} from '../Root/Routes';
+import {MissingRecordScreen} from '../Shared/MissingRecordScreen';
 import {OpenProjectGate} from '../Shared/OpenProjectGate';
 import {NewTapEditor} from './NewTapEditor';
 import {StoredTapEditor} from './StoredTapEditor';
@@ -30,14 +27,13 @@ function TapLookup({tapId}: TapReference) {
     return <StoredTapEditor key={tap.id} tap={tap} />;
   }
   return (
-    <Screen header={<HeaderBar title={t('tapEditor.title')} onBack={navigation.goBack} />}>
-      <EmptyState
-        icon="water-off-outline"
-        title={t('tapEditor.missingTitle')}
-        message={t('tapEditor.missingMessage')}
-      >
-        <Button label={t('tapEditor.missingAction')} onPress={navigation.goBack} />
-      </EmptyState>
-    </Screen>
+    <MissingRecordScreen
+      headerTitle={t('tapEditor.title')}
+      icon="water-off-outline"
+      title={t('tapEditor.missingTitle')}
+      message={t('tapEditor.missingMessage')}
+      actionLabel={t('tapEditor.missingAction')}
+      onAction={navigation.goBack}
+    />
   );
 }

@@ -1,13 +1,13 @@
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {Callout} from '../../Components/Callout';
 import {FormField} from '../../Components/FormField';
 import {findNode} from '../../Models/LocationTree';
 import type {TapType} from '../../Models/Records';
 import {getDefaultLabel} from '../../Models/TapForm';
 import {useAppSelector} from '../../Stores/Hooks';
 import {selectIsArchived, selectLocationTree} from '../../Stores/OpenProject/Selectors';
+import {ArchivedCallout} from '../Shared/ArchivedCallout';
 import {LocationField} from './LocationField';
 import {TypeField} from './TypeField';
 import type {TapForm} from './useTapForm';
@@ -38,9 +38,7 @@ export function TapFields({form, tapId}: {form: TapForm; tapId?: string}) {
 
   return (
     <>
-      {isArchived && (
-        <Callout tone="neutral" icon="archive-outline" message={t('errors.archived')} />
-      )}
+      {isArchived && <ArchivedCallout />}
       <TypeField
         selectedType={selectedType}
         isReadOnly={isArchived}

@@ -12,7 +12,9 @@ export const ProjectActions = {
   complete: createRequest<{projectId: string; closingWork: ClosingWork}, boolean>(
     'project/complete',
   ),
-  correctClosingWork: createRequest<{projectId: string; closingWork: ClosingWork}>('project/correctClosingWork'),
+  correctClosingWork: createRequest<{projectId: string; closingWork: ClosingWork}>(
+    'project/correctClosingWork',
+  ),
   archive: createRequest<Project>('project/archive'),
   unarchive: createRequest<Project>('project/unarchive'),
   delete: createRequest<Project>('project/delete'),

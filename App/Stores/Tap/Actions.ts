@@ -1,5 +1,6 @@
 import {createAction} from '@reduxjs/toolkit';
 
+import type {CameraPermission} from '../../Models/CameraPermission';
 import type {TapFormValues} from '../../Models/TapForm';
 import {createRequest} from '../Request';
 import type {TapDetails} from './InitialState';
@@ -7,7 +8,6 @@ import type {TapDetails} from './InitialState';
 export type TapReference = {projectId: string; tapId: string};
 
 export type LibraryImportResult = 'added' | 'notAdded' | 'denied';
-export type CameraAccess = 'granted' | 'denied' | 'blocked' | 'unavailable';
 
 export const TapActions = {
   /** Loads the tap's photos and readings, and keeps them current until another tap is opened. */
@@ -20,7 +20,7 @@ export const TapActions = {
   update: createRequest<TapReference & {values: Partial<TapFormValues>}>('tap/update'),
   delete: createRequest<TapReference>('tap/delete'),
 
-  requestCameraAccess: createRequest<void, CameraAccess>('tap/requestCameraAccess'),
+  requestCameraAccess: createRequest<void, CameraPermission>('tap/requestCameraAccess'),
   /** Answers whether the photo was added. */
   addCameraPhoto: createRequest<TapReference & {uri: string}, boolean>('tap/addCameraPhoto'),
   addLibraryPhotos: createRequest<TapReference, LibraryImportResult>('tap/addLibraryPhotos'),

@@ -1,4 +1,5 @@
-import type {CameraPermission, LibraryPick, PhotoSource} from '../../../App/Services/PhotoSource';
+import type {CameraPermission} from '../../../App/Models/CameraPermission';
+import type {LibraryPick, PhotoSource} from '../../../App/Services/PhotoSource';
 
 /** The browser's file chooser stands in for the photo library. */
 export class BrowserPhotoSource implements PhotoSource {

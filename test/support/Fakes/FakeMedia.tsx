@@ -1,8 +1,9 @@
 import {useImperativeHandle} from 'react';
 import {View} from 'react-native';
 
+import type {CameraPermission} from '../../../App/Models/CameraPermission';
 import type {ImageProcessor, ResizeOptions} from '../../../App/Services/ImageProcessor';
-import type {CameraPermission, LibraryPick, PhotoSource} from '../../../App/Services/PhotoSource';
+import type {LibraryPick, PhotoSource} from '../../../App/Services/PhotoSource';
 import type {CameraViewProps} from '../../../App/Services/Views';
 import type {InMemoryFileStore} from './InMemoryFileStore';
 
