@@ -10,6 +10,7 @@ from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddle
 from app import health, limits
 from app.auth.routes import router as auth_router
 from app.body_limit import BodyLimitMiddleware
+from app.cache_control import NoStoreMiddleware
 from app.config import Settings, SmtpSettings
 from app.database import create_database_engine
 from app.dependencies import Services
@@ -55,6 +56,7 @@ def create_api() -> FastAPI:
             "/media": limits.MAX_MEDIA_BODY_BYTES,
         },
     )
+    api.add_middleware(NoStoreMiddleware)
     api.add_middleware(
         GZipMiddleware,
         compresslevel=GZIP_LEVEL,
