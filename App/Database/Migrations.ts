@@ -64,8 +64,12 @@ const MIGRATIONS: string[][] = [
     'CREATE INDEX photo_tap ON photo (tapId)',
     'CREATE INDEX run_tap ON run (tapId, deleted, sortTimestamp, result)',
     "CREATE INDEX run_running ON run (result) WHERE result = 'running'",
+    'CREATE INDEX run_deleted ON run (tapId, updatedAt) WHERE deleted = 1',
     'CREATE INDEX skip_tap ON skip (tapId, deleted, sortTimestamp)',
     'CREATE INDEX report_project ON report (projectId)',
+    // The revived records whose descendants and ancestors have yet to be restored.
+    `CREATE TABLE revival (
+       id TEXT PRIMARY KEY NOT NULL, entity TEXT NOT NULL, deletedAt INTEGER NOT NULL)`,
     // One row. It lives here because the cursor must commit with the pulled records.
     `CREATE TABLE syncState (
        pullCursor TEXT, isPullIncomplete INTEGER NOT NULL, clockOffsetMs INTEGER NOT NULL,
@@ -74,11 +78,12 @@ const MIGRATIONS: string[][] = [
   ],
 ];
 
+// `wasSent` is 1 once the server may hold the row: it was pulled, or was part of a push request.
 function createSyncedTable(table: string, columns: string): string[] {
   return [
     `CREATE TABLE ${table} (
        id TEXT PRIMARY KEY NOT NULL, updatedAt INTEGER NOT NULL, deleted INTEGER NOT NULL,
-       isUnsynced INTEGER NOT NULL, ${columns})`,
+       isUnsynced INTEGER NOT NULL, wasSent INTEGER NOT NULL DEFAULT 0, ${columns})`,
     `CREATE INDEX ${table}_unsynced ON ${table} (isUnsynced) WHERE isUnsynced = 1`,
   ];
 }

@@ -2,6 +2,8 @@
 import type {SyncedRecord} from '../Models/SyncRecords';
 import type {SqlStatement} from '../Services/SqlDatabase';
 import {encodeValue} from './Columns';
+import {buildHistoryCorrections} from './HistoryOrderRepository';
+import {buildRevivalStatements} from './RevivalRepository';
 import {ENTITIES, getSyncedColumns, queryByIds} from './SyncedRows';
 import type {UserDatabase} from './UserDatabase';
 
@@ -23,8 +25,9 @@ export async function loadPullCursor({sql}: UserDatabase): Promise<string | null
 }
 
 /** Commits the records and the cursor together. Returns the number of changed records. */
-export function savePulledPage(database: UserDatabase, page: PulledPage): Promise<number> {
+export async function savePulledPage(database: UserDatabase, page: PulledPage): Promise<number> {
   return saveServerRecords(database, page.records, [
+    ...(await buildHistoryCorrections(database, page.serverTimeMs, page.clockOffsetMs)),
     {
       sql: `UPDATE syncState SET pullCursor = ?, isPullIncomplete = ?, clockOffsetMs = ?
             ${page.hasMore ? '' : ', lastSyncAt = ?'}`,
@@ -44,8 +47,15 @@ export async function saveServerRecords(
   records: SyncedRecord[],
   extraStatements: SqlStatement[] = [],
 ): Promise<number> {
-  const newRecords = await omitKnownRecords(database, records);
-  await database.sql.executeBatch([...newRecords.flatMap(buildStatements), ...extraStatements]);
+  const [newRecords, revivalStatements] = await Promise.all([
+    omitKnownRecords(database, records),
+    buildRevivalStatements(database, records),
+  ]);
+  await database.sql.executeBatch([
+    ...newRecords.flatMap(buildStatements),
+    ...extraStatements,
+    ...revivalStatements,
+  ]);
   return newRecords.length;
 }
 
@@ -91,8 +101,8 @@ function buildStatements(record: SyncedRecord): SqlStatement[] {
     },
     {
       // OR IGNORE would also skip a record that violates NOT NULL, and the cursor would pass it.
-      sql: `INSERT INTO ${entity} (${columns.join(', ')}, isUnsynced)
-            SELECT ${'?, '.repeat(columns.length)}0
+      sql: `INSERT INTO ${entity} (${columns.join(', ')}, isUnsynced, wasSent)
+            SELECT ${'?, '.repeat(columns.length)}0, 1
             WHERE NOT EXISTS (SELECT 1 FROM ${entity} WHERE id = ?)`,
       parameters: [...values, id],
     },

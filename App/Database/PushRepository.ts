@@ -7,6 +7,8 @@ import {
   type SyncedRecord,
 } from '../Models/SyncRecords';
 import {decodeRows} from './Columns';
+import {buildHistoryCorrections} from './HistoryOrderRepository';
+import {PARENT_ENTITIES} from './RestoreRepository';
 import {ENTITIES, getSyncedColumns, getWaitingCondition} from './SyncedRows';
 import {NEEDS_UPLOAD} from './TransferRepository';
 import type {UserDatabase} from './UserDatabase';
@@ -17,8 +19,9 @@ const PUSH_ORDER: [Entity, condition: string][] = [
   ['project', 'deleted = 1'],
   // Failures, open taps and skips arrive before the passes that they outweigh.
   ['run', "deleted = 0 AND result = 'failed'"],
-  ['tap', 'deleted = 0'],
+  // A tap that has moved to a new location is invisible until that location arrives.
   ['location', 'deleted = 0'],
+  ['tap', 'deleted = 0'],
   ['skip', 'deleted = 0'],
   ['run', "deleted = 0 AND result != 'failed'"],
   // A tap disappears before its failed run does.
@@ -56,6 +59,21 @@ export async function loadPushableRecords(
     .map(record => ({...record, deleted: Boolean(record.deleted)}));
 }
 
+export async function hasUnsyncedParents({sql}: UserDatabase): Promise<boolean> {
+  const selects = PARENT_ENTITIES.map(entity => `SELECT 1 FROM ${entity} WHERE isUnsynced = 1`);
+  return (await sql.query(`${selects.join(' UNION ALL ')} LIMIT 1`)).length > 0;
+}
+
+/** Call it before the request: the server can store a record although its response is lost. */
+export async function markSent({sql}: UserDatabase, versions: RecordVersion[]): Promise<void> {
+  await sql.executeBatch(
+    versions.map(({entity, id}) => ({
+      sql: `UPDATE ${entity} SET wasSent = 1 WHERE id = ? AND wasSent = 0`,
+      parameters: [id],
+    })),
+  );
+}
+
 /** A row that changed during the request has another `updatedAt`, and stays unsynced. */
 export async function markSynced({sql}: UserDatabase, versions: RecordVersion[]): Promise<void> {
   await sql.executeBatch(
@@ -66,13 +84,17 @@ export async function markSynced({sql}: UserDatabase, versions: RecordVersion[])
   );
 }
 
-/** Stores the clock offset, and restamps the rows that the server would reject as too far ahead. */
+/**
+ * Stores the clock offset, corrects the order of unsent history, and restamps the rows that the
+ * server would reject as too far ahead.
+ */
 export async function correctClock(
-  {sql}: UserDatabase,
+  database: UserDatabase,
   serverTimeMs: number,
   clockOffsetMs: number,
 ): Promise<void> {
-  await sql.executeBatch([
+  await database.sql.executeBatch([
+    ...(await buildHistoryCorrections(database, serverTimeMs, clockOffsetMs)),
     {sql: 'UPDATE syncState SET clockOffsetMs = ?', parameters: [clockOffsetMs]},
     ...ENTITIES.map(entity => ({
       sql: `UPDATE ${entity} SET updatedAt = ? WHERE isUnsynced = 1 AND updatedAt > ?`,

@@ -1,5 +1,6 @@
 import {call, put, select} from 'typed-redux-saga';
 
+import {hasUnsyncedParents} from '../Database/PushRepository';
 import {getElapsedMs} from '../Models/Instant';
 import {REQUEST_TIMEOUT_MS} from '../Services/ApiClient';
 import {SyncActions} from '../Stores/Sync/Actions';
@@ -23,7 +24,7 @@ export function createRecordsJob(context: UserContext): () => Saga {
     const startedAt = clock.getInstant();
     yield* put(SyncActions.attemptStarted());
     try {
-      yield* pushChanges(context, limits.batchBytes);
+      yield* pushChanges(context, limits);
       yield* pullChanges(context, limits.pageRecordCount);
       limits = NORMAL_LIMITS;
       yield* put(SyncActions.attemptSucceeded());
@@ -39,18 +40,21 @@ export function createRecordsJob(context: UserContext): () => Saga {
   };
 }
 
-function* pushChanges(context: UserContext, maxBatchBytes: number): Saga {
+function* pushChanges(context: UserContext, limits: typeof NORMAL_LIMITS): Saga {
   const {userId} = context.session;
 
   function* loadBatch() {
     const failuresByKey = yield* select(selectFailuresByKey, userId);
-    return yield* call(loadNextBatch, context, failuresByKey, maxBatchBytes);
+    return yield* call(loadNextBatch, context, failuresByKey, limits.batchBytes);
   }
 
   if ((yield* loadBatch()).length === 0) {
     return;
   }
   yield* call(synchronizeClock, context);
+  if (yield* call(hasUnsyncedParents, context.database)) {
+    yield* pullBeforePush(context, limits.pageRecordCount);
+  }
   for (let batch = yield* loadBatch(); batch.length > 0; batch = yield* loadBatch()) {
     const {changedCount, failures} = yield* call(pushBatch, context, batch);
     if (failures.length > 0) {
@@ -60,10 +64,30 @@ function* pushChanges(context: UserContext, maxBatchBytes: number): Saga {
   }
 }
 
+/** A pushed edit overwrites a deletion on the server, so only an earlier pull shows the revival. */
+function* pullBeforePush(context: UserContext, pageRecordCount: number): Saga {
+  try {
+    yield* pullChanges(context, pageRecordCount);
+  } catch (error) {
+    // A permanent error must not block the push. The pull after it reports the error.
+    const kind = classifyError(error);
+    if (kind !== 'refused' && kind !== 'internal') {
+      throw error;
+    }
+  }
+}
+
 function* pullChanges(context: UserContext, pageRecordCount: number): Saga {
   while (true) {
-    const {changedCount, hasMore} = yield* call(pullNextPage, context, pageRecordCount);
+    const {changedCount, restoredCount, hasMore} = yield* call(
+      pullNextPage,
+      context,
+      pageRecordCount,
+    );
     yield* put(SyncActions.progressed({changedCount}));
+    if (restoredCount > 0) {
+      yield* put(SyncActions.pushRequested());
+    }
     if (!hasMore) {
       return;
     }

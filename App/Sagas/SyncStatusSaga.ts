@@ -2,11 +2,8 @@ import difference from 'lodash/difference';
 import {buffers} from 'redux-saga';
 import {actionChannel, call, put, select, take} from 'typed-redux-saga';
 
-import {
-  buildDiscardChanges,
-  buildRestoreChanges,
-  type ProjectChanges,
-} from '../Database/HiddenRunRepository';
+import {buildDiscardChanges} from '../Database/HiddenRunRepository';
+import {buildRestoreChanges, type ProjectChanges} from '../Database/RestoreRepository';
 import {loadSyncStatus} from '../Database/SyncStatusRepository';
 import {writeRecords} from '../Database/WriteRecords';
 import {getRecordKey} from '../Models/SyncRecords';
@@ -56,7 +53,8 @@ function* reloadStatus({database, services, session: {userId}}: UserContext): Sa
 export function* watchHiddenRuns(context: UserContext): Saga {
   const {database, services} = context;
   yield* takeRequest(services, SyncActions.restoreTap, function* ({tapId}) {
-    yield* saveUnchecked(context, yield* call(buildRestoreChanges, database, tapId));
+    const tapKey = {entity: 'tap', id: tapId} as const;
+    yield* saveUnchecked(context, yield* call(buildRestoreChanges, database, tapKey));
     yield* put(NoticeActions.show({tone: 'positive', messageKey: 'syncStatus.hidden.restored'}));
   });
   yield* takeRequest(services, SyncActions.discardRuns, function* ({tapId}) {

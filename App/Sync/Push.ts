@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 
 import {saveServerRecords} from '../Database/PullRepository';
-import {correctClock, loadPushableRecords, markSynced} from '../Database/PushRepository';
+import {correctClock, loadPushableRecords, markSent, markSynced} from '../Database/PushRepository';
 import {
   createFailure,
   type FailuresByKey,
@@ -65,6 +65,7 @@ export async function pushBatch(
   context: SyncContext,
   batch: SyncedRecord[],
 ): Promise<BatchOutcome> {
+  await markSent(context.database, batch);
   const results = await sendBatch(context, batch);
   const accepted: SyncedRecord[] = [];
   const newerRecords: SyncedRecord[] = [];

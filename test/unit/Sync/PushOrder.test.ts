@@ -1,6 +1,7 @@
 import {savePulledPage} from '../../../App/Database/PullRepository';
 import {buildLocationTree, listTapsInTreeOrder} from '../../../App/Models/LocationTree';
 import {createDelete, createInsert, createUpdate} from '../../../App/Models/RecordChange';
+import type {Location} from '../../../App/Models/Records';
 import {getTapStatus, groupHistoryByTap} from '../../../App/Models/TapStatus';
 import {decodeRecords} from '../../../App/Sync/WireFormat';
 import {buildSampleProject, createSampleInserts} from '../../../dev/SampleData/SampleProject';
@@ -83,6 +84,18 @@ it('shows a new open tap before the last pass', async () => {
   await site.write(
     createInsert('run', buildRun(tap.id, 'passed')),
     createInsert('tap', {...tap, id: crypto.randomUUID(), sortIndex: 1}),
+  );
+
+  expect(await listVisibleStates(site, office, tap.projectId)).not.toContain('active: passed');
+});
+
+it('keeps a failed tap visible that has moved to a new location', async () => {
+  const {site, office, sample, tap} = await startOffline({statuses: ['failed', 'passed']});
+  const room = {...(sample.locations.at(-1) as Location), id: crypto.randomUUID()};
+
+  await site.write(
+    createInsert('location', room),
+    createUpdate('tap', tap.id, {locationId: room.id}),
   );
 
   expect(await listVisibleStates(site, office, tap.projectId)).not.toContain('active: passed');
