@@ -1,4 +1,3 @@
-import sortBy from 'lodash/sortBy';
 import sum from 'lodash/sum';
 
 import type {RunHeader} from './Records';
@@ -15,7 +14,7 @@ export function estimateRemainingMs(runs: RunHeader[], openTapCount: number): nu
   if (passedRunCount === 0 || openTapCount === 0) {
     return null;
   }
-  const sortedRuns = sortBy(runs, run => run.startedWaitAt);
+  const sortedRuns = [...runs].sort((first, second) => first.startedWaitAt - second.startedWaitAt);
   const durationsMs = sortedRuns.map((run, index) => {
     const intervalMs = (sortedRuns[index + 1]?.startedWaitAt ?? Infinity) - run.startedWaitAt;
     const runDurationMs = (run.logEndAt ?? run.startedWaitAt) - run.startedWaitAt;
