@@ -7,11 +7,11 @@ import {z} from 'zod';
 
 import {CommonStyles} from '../Theme';
 import {Button} from './Button';
-import {ButtonRow} from './ButtonRow';
 import {Callout} from './Callout';
 import {Chip} from './Chip';
 import {ConfirmButtons, useDiscardOptions} from './ConfirmDialog';
 import {Dialog} from './Dialog';
+import {EqualWidthRow} from './EqualWidthRow';
 import {FormField} from './FormField';
 
 type Props = {
@@ -83,10 +83,10 @@ export function TextPromptDialog({
       message={message}
       onDismiss={cancel}
       actions={
-        <ButtonRow>
+        <EqualWidthRow>
           <Button label={t('common.cancel')} variant="secondary" onPress={cancel} />
           <Button label={submitLabel} isBusy={isSubmitting} onPress={submit} />
-        </ButtonRow>
+        </EqualWidthRow>
       }
     >
       {presets && (

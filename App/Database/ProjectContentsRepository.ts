@@ -1,8 +1,16 @@
 import type {ContentsPatch} from '../Models/ContentsPatch';
 import type {RecordChange} from '../Models/RecordChange';
-import type {Location, ProjectContents, RunHeader, Skip, Tap} from '../Models/Records';
+import {
+  RUN_OUTLINE_FIELDS,
+  type Location,
+  type ProjectContents,
+  type RunHeader,
+  type RunOutline,
+  type Skip,
+  type Tap,
+} from '../Models/Records';
 import type {SqlRow} from '../Services/SqlDatabase';
-import {decodeRows, getColumns} from './Columns';
+import {COLUMNS, decodeRows} from './Columns';
 import {OF_PROJECT_TAPS, selectRecord, selectRecords} from './SelectRecords';
 import {queryByIds} from './SyncedRows';
 import type {UserDatabase} from './UserDatabase';
@@ -12,6 +20,10 @@ type ListedEntity = 'location' | 'tap' | 'run' | 'skip';
 /** Completes `selectPrefix`, which ends in `AND`, and runs it. */
 type QueryRows = (entity: ListedEntity, selectPrefix: string) => Promise<SqlRow[]>;
 
+const RUN_HEADER_FIELDS = Object.entries(COLUMNS.run)
+  .filter(([, kind]) => kind !== 'json')
+  .map(([column]) => column);
+
 const PROJECT_CONDITIONS: Record<ListedEntity, string> = {
   location: 'projectId = ?',
   tap: 'projectId = ?',
@@ -19,37 +31,68 @@ const PROJECT_CONDITIONS: Record<ListedEntity, string> = {
   skip: OF_PROJECT_TAPS,
 };
 
-/** Null when the project is absent or deleted. */
+// Each loader gives null when the project is absent or deleted.
+
 export function loadProjectContents(
   database: UserDatabase,
   projectId: string,
 ): Promise<ProjectContents | null> {
-  return loadContents(database, projectId, (entity, selectPrefix) =>
-    database.sql.query(`${selectPrefix} ${PROJECT_CONDITIONS[entity]}`, [projectId]),
+  return loadContents(
+    database,
+    projectId,
+    RUN_OUTLINE_FIELDS,
+    queryProjectRows(database, projectId),
   );
 }
 
-/** Reads back only what `changes` wrote. Null when the project is absent or deleted. */
+export function loadContentsWithRunHeaders(
+  database: UserDatabase,
+  projectId: string,
+): Promise<ProjectContents<RunHeader> | null> {
+  return loadContents(
+    database,
+    projectId,
+    RUN_HEADER_FIELDS,
+    queryProjectRows(database, projectId),
+  );
+}
+
+/** Reads back only what `changes` wrote. */
 export async function loadContentsPatch(
   database: UserDatabase,
   projectId: string,
   changes: RecordChange[],
 ): Promise<ContentsPatch | null> {
-  const contents = await loadContents(database, projectId, (entity, selectPrefix) => {
+  const queryChangedRows: QueryRows = (entity, selectPrefix) => {
     const ids = changes.filter(change => change.entity === entity).map(change => change.id);
     return queryByIds(database, `${selectPrefix} id`, [...new Set(ids)]);
-  });
+  };
+  const contents = await loadContents<RunOutline>(
+    database,
+    projectId,
+    RUN_OUTLINE_FIELDS,
+    queryChangedRows,
+  );
   return contents && {...contents, changedIds: changes.map(change => change.id)};
 }
 
+function queryProjectRows({sql}: UserDatabase, projectId: string): QueryRows {
+  return (entity, selectPrefix) =>
+    sql.query(`${selectPrefix} ${PROJECT_CONDITIONS[entity]}`, [projectId]);
+}
+
 // All queries are queued in the same tick, so no write falls between them.
-async function loadContents(
+async function loadContents<RunType>(
   database: UserDatabase,
   projectId: string,
+  runColumns: readonly string[],
   queryRows: QueryRows,
-): Promise<ProjectContents | null> {
+): Promise<ProjectContents<RunType> | null> {
   async function loadList<Item>(entity: ListedEntity): Promise<Item[]> {
-    return decodeRows(entity, await queryRows(entity, buildSelectPrefix(entity)));
+    const columns = entity === 'run' ? runColumns : Object.keys(COLUMNS[entity]);
+    const condition = entity === 'run' ? "deleted = 0 AND result != 'running'" : 'deleted = 0';
+    const selectPrefix = `SELECT ${columns.join(', ')} FROM ${entity} WHERE ${condition} AND`;
+    return decodeRows(entity, await queryRows(entity, selectPrefix));
   }
 
   const [project, contacts, locations, taps, runs, skips] = await Promise.all([
@@ -57,15 +100,8 @@ async function loadContents(
     selectRecords(database, 'contact', 'projectId = ? ORDER BY sortIndex, id', [projectId]),
     loadList<Location>('location'),
     loadList<Tap>('tap'),
-    loadList<RunHeader>('run'),
+    loadList<RunType>('run'),
     loadList<Skip>('skip'),
   ]);
   return project && {project, contacts, locations, taps, runs, skips};
-}
-
-// Leaves out the readings, and runs that are still running.
-function buildSelectPrefix(entity: ListedEntity): string {
-  const columns = Object.entries(getColumns(entity)).filter(([, kind]) => kind !== 'json');
-  return `SELECT ${columns.map(([column]) => column).join(', ')} FROM ${entity}
-          WHERE deleted = 0 AND ${entity === 'run' ? "result != 'running' AND" : ''}`;
 }

@@ -2,7 +2,7 @@ import type {Report, Run, RunReadings} from '../Models/Records';
 import type {ReportRecords} from '../Models/ReportOverview';
 import type {SqlRow} from '../Services/SqlDatabase';
 import {decodeRows} from './Columns';
-import {loadProjectContents} from './ProjectContentsRepository';
+import {loadContentsWithRunHeaders} from './ProjectContentsRepository';
 import {OF_PROJECT_TAPS, selectRecord, selectRecords} from './SelectRecords';
 import {queryByIds} from './SyncedRows';
 import type {UserDatabase} from './UserDatabase';
@@ -23,7 +23,7 @@ export async function loadReportSnapshot(
   userId: string,
 ): Promise<ReportSnapshot | null> {
   const [contents, photos, profile, reports, incompletePulls] = await Promise.all([
-    loadProjectContents(database, projectId),
+    loadContentsWithRunHeaders(database, projectId),
     selectRecords(database, 'photo', OF_PROJECT_TAPS, [projectId]),
     selectRecord(database, 'profile', userId),
     selectRecords(database, 'report', 'projectId = ? ORDER BY createdAt DESC, id', [projectId]),

@@ -1,6 +1,6 @@
 import moment, {type Moment} from 'moment';
 
-import type {Language, RunHeader} from '../Models/Records';
+import type {Language, RunOutline} from '../Models/Records';
 import {i18n} from './index';
 
 export type Formatter = ReturnType<typeof createFormatter>;
@@ -40,7 +40,7 @@ export function createFormatter(language: Language) {
   }
 
   /** One short phrase, such as `69.5 °C after 1:30`. */
-  function formatRunOutcome(run: RunHeader, duration = formatLogDuration(run)): string {
+  function formatRunOutcome(run: RunOutline, duration = formatLogDuration(run)): string {
     if (run.result === 'passed') {
       return t('runOutcome.passed');
     }
@@ -68,7 +68,7 @@ export function formatDuration(durationMs: number): string {
   return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
 }
 
-export function formatLogDuration(run: RunHeader): string {
+export function formatLogDuration(run: RunOutline): string {
   return formatDuration((run.logEndAt ?? 0) - (run.logStartAt ?? 0));
 }
 
@@ -81,7 +81,7 @@ export function formatTimeWithSeconds(timestamp: number, utcOffsetMinutes?: numb
 }
 
 /** `10:47:12 – 10:50:12` in the site's time, or the start of waiting for a run without a log. */
-export function formatRunTimes(run: RunHeader): string {
+export function formatRunTimes(run: RunOutline): string {
   const times =
     run.logStartAt !== null && run.logEndAt !== null
       ? [run.logStartAt, run.logEndAt]

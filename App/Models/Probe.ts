@@ -1,7 +1,7 @@
 import {getElapsedMs, type Instant} from './Instant';
 import {MAX_READING_GAP_MS} from './RunStateMachine';
 
-export const MIN_BATTERY_PCT = 20;
+const MIN_BATTERY_PCT = 20;
 /** Android 12. Earlier versions guard Bluetooth scans with the location permission. */
 export const MIN_NEARBY_DEVICES_API_LEVEL = 31;
 const MIN_STRONG_RSSI_DBM = -65;

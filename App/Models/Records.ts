@@ -91,7 +91,7 @@ export type RunOutcome = {
   meanC: number | null;
 };
 
-/** A run without its readings, as list queries return it. */
+/** A run without its readings. */
 export type RunHeader = RunOutcome & {
   id: string;
   tapId: string;
@@ -110,6 +110,22 @@ export type RunHeader = RunOutcome & {
 };
 
 export type Run = RunHeader & RunReadings;
+
+/** What a tap's status and its row need. Loading only these halves the cost of a large project's runs. */
+export const RUN_OUTLINE_FIELDS = [
+  'id',
+  'tapId',
+  'result',
+  'failReason',
+  'startedWaitAt',
+  'logStartAt',
+  'logEndAt',
+  'minC',
+  'utcOffsetMinutes',
+  'sortTimestamp',
+] as const;
+
+export type RunOutline = Pick<RunHeader, (typeof RUN_OUTLINE_FIELDS)[number]>;
 
 export type Skip = {
   id: string;
@@ -156,11 +172,11 @@ export type RecordByEntity = {
 export type Entity = keyof RecordByEntity;
 
 /** The records of one project that are not deleted, without readings or running runs. */
-export type ProjectContents = {
+export type ProjectContents<RunType = RunOutline> = {
   project: Project;
   contacts: Contact[];
   locations: Location[];
   taps: Tap[];
-  runs: RunHeader[];
+  runs: RunType[];
   skips: Skip[];
 };

@@ -1,7 +1,7 @@
-import type {Language, Photo, Profile, ProjectContents, Report} from './Records';
+import type {Language, Photo, Profile, ProjectContents, Report, RunHeader} from './Records';
 
 /** All that a report is built from, except readings and image files. */
-export type ReportRecords = ProjectContents & {photos: Photo[]; profile: Profile | null};
+export type ReportRecords = ProjectContents<RunHeader> & {photos: Photo[]; profile: Profile | null};
 
 export type MissingImages = {photoCount: number; isLogoMissing: boolean};
 

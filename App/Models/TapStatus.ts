@@ -1,18 +1,18 @@
-import type {RunHeader, Skip} from './Records';
+import type {RunOutline, Skip} from './Records';
 
 export const TAP_STATUSES = ['passed', 'failed', 'skipped', 'pending'] as const;
 export type TapStatus = (typeof TAP_STATUSES)[number];
 
 export type StatusCounts = Record<TapStatus | 'total', number>;
 
-export type HistoryEntry<RunType extends RunHeader = RunHeader> =
+export type HistoryEntry<RunType extends RunOutline = RunOutline> =
   {kind: 'run'; record: RunType} | {kind: 'skip'; record: Skip};
 
 // With equal sortTimestamps from two phones, a pass sorts first so that it never hides a failure.
 const TIE_ORDER: Record<TapStatus, number> = {pending: 0, passed: 1, skipped: 2, failed: 3};
 
 /** Each tap's runs and skips, oldest first, by tap id. A tap without history has no key. */
-export function groupHistoryByTap<RunType extends RunHeader>(
+export function groupHistoryByTap<RunType extends RunOutline>(
   runs: RunType[],
   skips: Skip[],
 ): Map<string, HistoryEntry<RunType>[]> {
@@ -30,7 +30,7 @@ export function groupHistoryByTap<RunType extends RunHeader>(
 }
 
 /** The latest skip, passed run or failed run. Aborted runs are history only. */
-export function getDecidingEntry<RunType extends RunHeader>(
+export function getDecidingEntry<RunType extends RunOutline>(
   history: HistoryEntry<RunType>[] = [],
 ): HistoryEntry<RunType> | undefined {
   return history.filter(entry => getEntryStatus(entry) !== 'pending').at(-1);

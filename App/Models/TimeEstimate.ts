@@ -1,6 +1,6 @@
 import sum from 'lodash/sum';
 
-import type {RunHeader} from './Records';
+import type {RunOutline} from './Records';
 
 /** A longer interval between the starts of two runs contains a break. */
 const MAX_WORKING_INTERVAL_MS = 30 * 60_000;
@@ -9,7 +9,7 @@ const MAX_WORKING_INTERVAL_MS = 30 * 60_000;
  * Extrapolates the working time per passed run, which includes failed attempts and the walk from
  * tap to tap. Null until a run has passed, and when no tap is open.
  */
-export function estimateRemainingMs(runs: RunHeader[], openTapCount: number): number | null {
+export function estimateRemainingMs(runs: RunOutline[], openTapCount: number): number | null {
   const passedRunCount = runs.filter(run => run.result === 'passed').length;
   if (passedRunCount === 0 || openTapCount === 0) {
     return null;

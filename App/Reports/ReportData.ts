@@ -25,7 +25,7 @@ export type ReportTap = {
   path: string[];
   status: TapStatus;
   /** Oldest first. */
-  history: HistoryEntry[];
+  history: HistoryEntry<RunHeader>[];
   photos: (ReportImage & {id: string})[];
 };
 

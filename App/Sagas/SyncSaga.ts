@@ -17,11 +17,12 @@ import {SessionActions} from '../Stores/Session/Actions';
 import {SyncActions} from '../Stores/Sync/Actions';
 import {selectFailuresByKey, selectWaitingCount} from '../Stores/Sync/Selectors';
 import type {Saga} from './Effects';
+import {watchHiddenRuns} from './HiddenRunSaga';
 import {downloadFiles, uploadFiles} from './SyncFilesSaga';
 import {watchLiveSignals} from './SyncLiveSaga';
 import {createRecordsJob} from './SyncRecordsSaga';
 import {watchServerChanges} from './SyncReloadSaga';
-import {watchHiddenRuns, watchSyncStatus} from './SyncStatusSaga';
+import {watchSyncStatus} from './SyncStatusSaga';
 import {runSyncWorker} from './SyncWorker';
 import type {UserContext} from './UserContext';
 

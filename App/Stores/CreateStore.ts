@@ -31,7 +31,7 @@ export function createAppStore(storage: Storage, sagaMiddleware: Middleware) {
       session: sessionReducer,
       settings: persistReducer({...persistence, key: 'settings'}, settingsReducer),
       sync: persistReducer(
-        {...persistence, key: 'sync', whitelist: ['queueByUserId']},
+        {...persistence, key: 'sync', whitelist: ['failuresByUserId']},
         syncReducer,
       ),
       tap: tapReducer,

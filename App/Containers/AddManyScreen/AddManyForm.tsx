@@ -7,9 +7,9 @@ import {View} from 'react-native';
 
 import {AppText} from '../../Components/AppText';
 import {Button} from '../../Components/Button';
-import {ButtonRow} from '../../Components/ButtonRow';
 import {Callout} from '../../Components/Callout';
 import {Chip} from '../../Components/Chip';
+import {EqualWidthRow} from '../../Components/EqualWidthRow';
 import {FormField} from '../../Components/FormField';
 import {FormScrollContent} from '../../Components/FormScrollContent';
 import {HeaderBar} from '../../Components/HeaderBar';
@@ -122,7 +122,7 @@ export function AddManyForm({projectId, parent}: Props) {
           returnKeyType="next"
           onSubmitEditing={() => setFocus('first')}
         />
-        <ButtonRow>
+        <EqualWidthRow>
           <FormField
             control={control}
             name="first"
@@ -138,7 +138,7 @@ export function AddManyForm({projectId, parent}: Props) {
             inputMode="numeric"
             returnKeyType="done"
           />
-        </ButtonRow>
+        </EqualWidthRow>
         {existingNames.length > 0 && (
           <Callout
             tone="warning"

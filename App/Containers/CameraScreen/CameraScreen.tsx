@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Button} from '../../Components/Button';
-import {ButtonRow} from '../../Components/ButtonRow';
 import {EmptyState} from '../../Components/EmptyState';
+import {EqualWidthRow} from '../../Components/EqualWidthRow';
 import {HeaderBar} from '../../Components/HeaderBar';
 import {LoadingState} from '../../Components/LoadingState';
 import {Screen} from '../../Components/Screen';
@@ -48,7 +48,7 @@ export function CameraScreen({navigation, route: {params: tap}}: ScreenProps<'Ca
       <Screen
         header={header}
         footer={
-          <ButtonRow>
+          <EqualWidthRow>
             <Button
               label={t('camera.retake')}
               variant="secondary"
@@ -60,7 +60,7 @@ export function CameraScreen({navigation, route: {params: tap}}: ScreenProps<'Ca
               isBusy={isSaving}
               onPress={() => savePhoto(capturedUri)}
             />
-          </ButtonRow>
+          </EqualWidthRow>
         }
       >
         <View style={styles.picture}>

@@ -4,8 +4,8 @@ import {Image, View} from 'react-native';
 
 import {AppText} from '../../Components/AppText';
 import {Button} from '../../Components/Button';
-import {ButtonRow} from '../../Components/ButtonRow';
 import {Card} from '../../Components/Card';
+import {EqualWidthRow} from '../../Components/EqualWidthRow';
 import {Icon} from '../../Components/Icon';
 import type {Logo, LogoChange} from '../../Models/ProfileForm';
 import {useRequest} from '../../Stores/Hooks';
@@ -56,7 +56,7 @@ export function LogoField({storedLogo, change, onChange}: Props) {
             </AppText>
           </View>
         )}
-        <ButtonRow>
+        <EqualWidthRow>
           <Button
             label={t(logo ? 'profileEditor.replaceLogo' : 'profileEditor.chooseLogo')}
             variant="secondary"
@@ -69,7 +69,7 @@ export function LogoField({storedLogo, change, onChange}: Props) {
               onPress={() => onChange({type: storedLogo ? 'remove' : 'keep'})}
             />
           )}
-        </ButtonRow>
+        </EqualWidthRow>
         {isLibraryDenied && <LibraryDeniedCallout />}
       </Card>
     </View>

@@ -4,10 +4,10 @@ import {View} from 'react-native';
 
 import {AppText} from '../../Components/AppText';
 import {Button} from '../../Components/Button';
-import {ButtonRow} from '../../Components/ButtonRow';
 import {Callout} from '../../Components/Callout';
 import {Chip} from '../../Components/Chip';
 import {Dialog} from '../../Components/Dialog';
+import {EqualWidthRow} from '../../Components/EqualWidthRow';
 import {CLOSING_WORK_FIELDS} from '../../Models/Completion';
 import type {ClosingWork} from '../../Models/Records';
 import {styles} from './ProjectDetailScreenStyle';
@@ -48,10 +48,10 @@ export function ClosingWorkDialog({
       actions={
         <>
           {hasSaveFailed && <Callout tone="negative" message={t('errors.saveFailed')} />}
-          <ButtonRow>
+          <EqualWidthRow>
             <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
             <Button label={confirmLabel} isBusy={isSaving} onPress={submitAnswers} />
-          </ButtonRow>
+          </EqualWidthRow>
         </>
       }
     >
@@ -70,7 +70,7 @@ function ClosingWorkQuestions({answers, onChange}: QuestionsProps) {
     return (
       <View key={field} role="radiogroup" aria-label={question} style={styles.question}>
         <AppText variant="bodyStrong">{question}</AppText>
-        <ButtonRow>
+        <EqualWidthRow>
           {[true, false].map(answer => (
             <Chip
               key={String(answer)}
@@ -80,7 +80,7 @@ function ClosingWorkQuestions({answers, onChange}: QuestionsProps) {
               onPress={() => onChange({...answers, [field]: answer})}
             />
           ))}
-        </ButtonRow>
+        </EqualWidthRow>
       </View>
     );
   });

@@ -1,7 +1,8 @@
 import {useCallback, useEffect, useRef, type RefObject} from 'react';
 import type {FlatList, FlatListProps} from 'react-native';
 
-import {findAddition, listPathIds, type TreeRowData} from '../../Models/TreeRows';
+import {findAddition} from '../../Models/TreeDiff';
+import {listPathIds, type TreeRowData} from '../../Models/TreeRows';
 import {useAppSelector} from '../../Stores/Hooks';
 import {selectLocationTree} from '../../Stores/OpenProject/Selectors';
 

@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useMemo, useState} from 'react';
+import {useCallback, useDeferredValue, useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, View, type ListRenderItem} from 'react-native';
 import {useDispatch} from 'react-redux';
@@ -37,7 +37,9 @@ export function ProjectsScreen({navigation}: ScreenProps<'Projects'>) {
   const hasListControls = status === 'loading' || (status === 'ready' && projects.length > 0);
   const [query, setQuery] = useState('');
   const [projectToRepeat, setProjectToRepeat] = useState<Project | null>(null);
-  const matches = useMemo(() => searchProjects(projects, query), [projects, query]);
+  // The typed character appears first, and fast typing skips the lists in between.
+  const deferredQuery = useDeferredValue(query);
+  const matches = useMemo(() => searchProjects(projects, deferredQuery), [projects, deferredQuery]);
 
   useEffect(() => {
     dispatch(ProjectListActions.openTab('active'));
@@ -96,7 +98,7 @@ export function ProjectsScreen({navigation}: ScreenProps<'Projects'>) {
         }
         ListEmptyComponent={
           <EmptyProjectList
-            query={query.trim()}
+            query={deferredQuery.trim()}
             onClearSearch={() => setQuery('')}
             onCreate={openEditor}
           />

@@ -5,10 +5,10 @@ import type {ScrollView} from 'react-native';
 import {useDispatch} from 'react-redux';
 
 import {Button} from '../../Components/Button';
-import {ButtonRow} from '../../Components/ButtonRow';
 import {Callout} from '../../Components/Callout';
 import {RowCard} from '../../Components/Card';
 import {CheckRow} from '../../Components/CheckRow';
+import {EqualWidthRow} from '../../Components/EqualWidthRow';
 import {Screen} from '../../Components/Screen';
 import {ScrollContent} from '../../Components/ScrollContent';
 import {SectionLabel} from '../../Components/SectionLabel';
@@ -133,14 +133,14 @@ function ChecklistActions({currentTap}: StepProps) {
           onPress={() => navigation.navigate('Device')}
         />
       )}
-      <ButtonRow>
+      <EqualWidthRow>
         <Button
           label={t('wizard.checklist.later')}
           variant="secondary"
           onPress={() => dispatch(WizardActions.leaveTap(currentTap.tap.id))}
         />
         <SkipButton />
-      </ButtonRow>
+      </EqualWidthRow>
     </>
   );
 }

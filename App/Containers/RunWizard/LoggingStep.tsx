@@ -10,12 +10,12 @@ import {formatDuration} from '../../Localization/Formatter';
 import {LOG_DURATION_MS} from '../../Models/RunStateMachine';
 import {THRESHOLD_C} from '../../Models/Temperature';
 import {useAppSelector} from '../../Stores/Hooks';
+import {selectCurrentTempC} from '../../Stores/Probe/Selectors';
 import {selectCurrentRun, selectPhaseElapsedSeconds} from '../../Stores/Wizard/Selectors';
 import {Colors} from '../../Theme';
 import {LiveTemperature} from './LiveTemperature';
 import {MeasuringScreen} from './MeasuringScreen';
 import {styles} from './RunWizardStyle';
-import {useCurrentTempC} from './useCurrentTempC';
 import type {StepProps} from './WizardHeader';
 
 const LIVE_STATUSES = {
@@ -67,7 +67,7 @@ function getLiveStatus(tempC: number | null): keyof typeof LIVE_STATUSES {
 
 function LiveReading() {
   const {t} = useTranslation();
-  const tempC = useCurrentTempC();
+  const tempC = useAppSelector(selectCurrentTempC);
   const status = getLiveStatus(tempC);
   const {icon, color} = LIVE_STATUSES[status];
   return (

@@ -9,6 +9,7 @@ import {useFormatter} from '../../Localization/useFormatter';
 import {AUTO_RETRY_START_C} from '../../Models/AutoRetry';
 import type {Run} from '../../Models/Records';
 import {useAppSelector} from '../../Stores/Hooks';
+import {selectCurrentTempC} from '../../Stores/Probe/Selectors';
 import {
   selectIsAutoRetryArmed,
   selectSaveStatus,
@@ -17,7 +18,6 @@ import {
 import {Colors, CommonStyles} from '../../Theme';
 import {LiveTemperature} from './LiveTemperature';
 import {styles} from './RunWizardStyle';
-import {useCurrentTempC} from './useCurrentTempC';
 import {VerdictBanner} from './VerdictBanner';
 
 /** Shows the verdict only once it is saved. */
@@ -72,7 +72,7 @@ function Verdict({run}: {run: Run}) {
 function AutoRetryNotice() {
   const {t} = useTranslation();
   const {formatTemperature} = useFormatter();
-  const tempC = useCurrentTempC();
+  const tempC = useAppSelector(selectCurrentTempC);
   return (
     <>
       <Callout

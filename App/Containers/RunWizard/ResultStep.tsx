@@ -4,9 +4,9 @@ import {useDispatch} from 'react-redux';
 
 import {AppText} from '../../Components/AppText';
 import {Button} from '../../Components/Button';
-import {ButtonRow} from '../../Components/ButtonRow';
 import {Callout} from '../../Components/Callout';
 import {Card} from '../../Components/Card';
+import {EqualWidthRow} from '../../Components/EqualWidthRow';
 import {RunMeasurements} from '../../Components/RunMeasurements';
 import {Screen} from '../../Components/Screen';
 import {ScrollContent} from '../../Components/ScrollContent';
@@ -63,10 +63,10 @@ export function ResultStep({currentTap}: StepProps) {
         </Card>
         {isSaved && !isAutoRetryArmed && (
           <>
-            <ButtonRow>
+            <EqualWidthRow>
               <NoteButton />
               <AddPhotoButton projectId={projectId} tapId={tapId} />
-            </ButtonRow>
+            </EqualWidthRow>
             {notes ? <Callout tone="neutral" icon="note-text-outline" message={notes} /> : null}
             <PhotoStrip projectId={projectId} tapId={tapId} />
           </>
@@ -120,10 +120,10 @@ function ResultActions({tapId, isPassed}: {tapId: string; isPassed: boolean}) {
           variant={isAutoRetryArmed ? 'secondary' : 'primary'}
         />
       )}
-      <ButtonRow>
+      <EqualWidthRow>
         <Button {...(isPassed ? retryProps : nextProps)} variant="secondary" />
         <SkipButton />
-      </ButtonRow>
+      </EqualWidthRow>
     </>
   );
 }

@@ -7,9 +7,10 @@ import Svg, {Line, Path, Text} from 'react-native-svg';
 import {AppText} from '../../Components/AppText';
 import {useFormatter} from '../../Localization/useFormatter';
 import {THRESHOLD_C} from '../../Models/Temperature';
+import {useAppSelector} from '../../Stores/Hooks';
+import {selectCurrentTempC} from '../../Stores/Probe/Selectors';
 import {Colors, SVG_FONT_FAMILY} from '../../Theme';
 import {styles} from './RunWizardStyle';
-import {useCurrentTempC} from './useCurrentTempC';
 
 const SCALE_MIN_C = 20;
 const SCALE_MAX_C = 90;
@@ -40,7 +41,7 @@ function buildArcPath(fromC: number, toC: number): string {
 export function TemperatureGauge() {
   const {t} = useTranslation();
   const {formatDecimal, formatTemperature} = useFormatter();
-  const tempC = useCurrentTempC();
+  const tempC = useAppSelector(selectCurrentTempC);
   const [height, setHeight] = useState(0);
   const markerStart = getPoint(THRESHOLD_C, RADIUS - 17);
   const markerEnd = getPoint(THRESHOLD_C, RADIUS + 17);

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 
 import {AppText} from '../../Components/AppText';
 import {Button} from '../../Components/Button';
-import {ButtonRow} from '../../Components/ButtonRow';
+import {EqualWidthRow} from '../../Components/EqualWidthRow';
 import {SectionLabel} from '../../Components/SectionLabel';
 import {getRemainingPhotoCount, MAX_PHOTOS_PER_TAP} from '../../Models/TapPhoto';
 import {useAppSelector} from '../../Stores/Hooks';
@@ -44,7 +44,7 @@ export function PhotoSection(tap: TapReference) {
         </AppText>
       )}
       {!isArchived && !isFull && (
-        <ButtonRow>
+        <EqualWidthRow>
           <AddPhotoButton {...tap} />
           <Button
             label={t('photos.library')}
@@ -53,7 +53,7 @@ export function PhotoSection(tap: TapReference) {
             isBusy={isImporting}
             onPress={() => importPhotos(tap)}
           />
-        </ButtonRow>
+        </EqualWidthRow>
       )}
       {isLibraryDenied && <LibraryDeniedCallout />}
     </>

@@ -3,7 +3,7 @@ import isEmpty from 'lodash/isEmpty';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../Components/Button';
-import {ButtonRow} from '../../Components/ButtonRow';
+import {EqualWidthRow} from '../../Components/EqualWidthRow';
 import {FormScrollContent} from '../../Components/FormScrollContent';
 import {HeaderBar} from '../../Components/HeaderBar';
 import {IconButton} from '../../Components/IconButton';
@@ -93,7 +93,7 @@ export function StoredTapEditor({tap}: {tap: Tap}) {
       }
       footer={
         !isArchived && (
-          <ButtonRow>
+          <EqualWidthRow>
             <Button
               label={t('common.save')}
               variant={isDirty ? 'primary' : 'secondary'}
@@ -105,7 +105,7 @@ export function StoredTapEditor({tap}: {tap: Tap}) {
               variant={isDirty ? 'secondary' : 'primary'}
               onPress={saveAndStartRun}
             />
-          </ButtonRow>
+          </EqualWidthRow>
         )
       }
     >

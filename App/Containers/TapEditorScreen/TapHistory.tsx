@@ -10,7 +10,7 @@ import {SectionLabel} from '../../Components/SectionLabel';
 import {StatusBadge} from '../../Components/StatusBadge';
 import {formatRunTimes, formatTime} from '../../Localization/Formatter';
 import {useFormatter} from '../../Localization/useFormatter';
-import type {Run, RunHeader, Skip} from '../../Models/Records';
+import type {Run, Skip} from '../../Models/Records';
 import {useAppSelector} from '../../Stores/Hooks';
 import {selectHistoryByTapId} from '../../Stores/OpenProject/Selectors';
 import {Colors, CommonStyles} from '../../Theme';
@@ -31,46 +31,39 @@ export function TapHistory({tapId}: {tapId: string}) {
       <View style={styles.sectionHeading}>
         <SectionLabel text={t('tapHistory.title')} />
       </View>
-      {[...history]
-        .reverse()
-        .map(({kind, record}) =>
-          kind === 'run' ? (
-            <AttemptCard
-              key={record.id}
-              header={record}
-              run={runs?.find(({id}) => id === record.id)}
-            />
-          ) : (
-            <SkipCard key={record.id} skip={record} />
-          ),
-        )}
+      {[...history].reverse().map(({kind, record}) => {
+        if (kind === 'skip') {
+          return <SkipCard key={record.id} skip={record} />;
+        }
+        const run = runs?.find(({id}) => id === record.id);
+        return run && <AttemptCard key={run.id} run={run} />;
+      })}
     </>
   );
 }
 
-/** `run` is absent until the readings are loaded. */
-function AttemptCard({header, run}: {header: RunHeader; run?: Run}) {
+function AttemptCard({run}: {run: Run}) {
   const {t} = useTranslation();
   const {formatDate, formatRunOutcome} = useFormatter();
-  const date = formatDate(header.logStartAt ?? header.startedWaitAt, header.utcOffsetMinutes);
+  const date = formatDate(run.logStartAt ?? run.startedWaitAt, run.utcOffsetMinutes);
   return (
     <Card>
       <View style={CommonStyles.row}>
         <View style={CommonStyles.fill}>
           <AppText role="heading" variant="rowStrong">
-            {t('runCard.attempt', {number: header.attemptNo})}
+            {t('runCard.attempt', {number: run.attemptNo})}
           </AppText>
-          <AppText color={Colors.textMuted}>{formatRunOutcome(header)}</AppText>
+          <AppText color={Colors.textMuted}>{formatRunOutcome(run)}</AppText>
         </View>
-        <StatusBadge status={header.result === 'running' ? 'pending' : header.result} />
+        <StatusBadge status={run.result === 'running' ? 'pending' : run.result} />
       </View>
-      {run && <RunMeasurements run={run} />}
+      <RunMeasurements run={run} />
       <View style={styles.field}>
-        <Detail icon="clock-outline" text={`${date} · ${formatRunTimes(header)}`} />
-        <Detail icon="thermometer-bluetooth" text={header.probeName} />
-        <Detail icon="account-outline" text={header.technicianName} />
+        <Detail icon="clock-outline" text={`${date} · ${formatRunTimes(run)}`} />
+        <Detail icon="thermometer-bluetooth" text={run.probeName} />
+        <Detail icon="account-outline" text={run.technicianName} />
       </View>
-      {header.isSimulated && <Callout tone="warning" message={t('tapHistory.simulated')} />}
+      {run.isSimulated && <Callout tone="warning" message={t('tapHistory.simulated')} />}
     </Card>
   );
 }

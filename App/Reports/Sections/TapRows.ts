@@ -94,13 +94,13 @@ function createLabelRows(label: string, {t}: ReportTexts): Box[] {
     : [];
 }
 
-function getHistoryLabel(entry: HistoryEntry, {t}: ReportTexts): string {
+function getHistoryLabel(entry: HistoryEntry<RunHeader>, {t}: ReportTexts): string {
   return entry.kind === 'run'
     ? t('runCard.attempt', {number: entry.record.attemptNo})
     : t('reportDocument.earlierSkip');
 }
 
-function createEntryRows(entry: HistoryEntry, head: RowHead, texts: ReportTexts): Box[] {
+function createEntryRows(entry: HistoryEntry<RunHeader>, head: RowHead, texts: ReportTexts): Box[] {
   return entry.kind === 'run'
     ? [createRunRow(entry.record, head, texts)]
     : createSkipRows(entry.record, head, texts);

@@ -10,7 +10,7 @@ export type SyncState = {
   /** Items that came from the server since the last successful attempt. */
   receivedCount: number;
   /** The only persisted key. It outlives a sign-out, like the unsynced records themselves. */
-  queueByUserId: Record<string, FailuresByKey>;
+  failuresByUserId: Record<string, FailuresByKey>;
 };
 
 export const INITIAL_SYNC_STATE: SyncState = {
@@ -28,5 +28,5 @@ export const INITIAL_SYNC_STATE: SyncState = {
   isSyncing: false,
   error: null,
   receivedCount: 0,
-  queueByUserId: {},
+  failuresByUserId: {},
 };

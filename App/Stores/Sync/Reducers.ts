@@ -23,14 +23,14 @@ export const syncReducer = createReducer(INITIAL_SYNC_STATE, builder => {
       state.error = error;
     })
     .addCase(SyncActions.itemsFailed, (state, {payload: {userId, failures}}) => {
-      const failuresByKey = (state.queueByUserId[userId] ??= {});
+      const failuresByKey = (state.failuresByUserId[userId] ??= {});
       for (const failure of failures) {
         failuresByKey[getRecordKey(failure)] = failure;
       }
     })
     .addCase(SyncActions.failuresCleared, (state, {payload: {userId, keys}}) => {
       for (const key of keys) {
-        delete state.queueByUserId[userId]?.[key];
+        delete state.failuresByUserId[userId]?.[key];
       }
     })
     .addCase(SyncActions.statusLoaded, (state, {payload: status}) => {
@@ -38,10 +38,10 @@ export const syncReducer = createReducer(INITIAL_SYNC_STATE, builder => {
       state.isStatusLoaded = true;
     })
     .addCase(SessionActions.accountDeleted, (state, {payload: {userId}}) => {
-      delete state.queueByUserId[userId];
+      delete state.failuresByUserId[userId];
     })
     .addCase(SessionActions.ended, state => ({
       ...INITIAL_SYNC_STATE,
-      queueByUserId: state.queueByUserId,
+      failuresByUserId: state.failuresByUserId,
     }));
 });

@@ -24,7 +24,7 @@ export const selectHiddenRunCount = (state: RootState) =>
   sumBy(state.sync.status.hiddenTaps, tap => tap.runCount);
 
 export const selectFailuresByKey = (state: RootState, userId: string) =>
-  state.sync.queueByUserId[userId] ?? NO_FAILURES;
+  state.sync.failuresByUserId[userId] ?? NO_FAILURES;
 
 export const selectSyncPhase = (state: RootState) =>
   getSyncPhase({

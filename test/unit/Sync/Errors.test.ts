@@ -223,7 +223,7 @@ describe('refused items', () => {
     await waitForSync();
 
     expect(site.status).toMatchObject({waitingCount: 0, failedItems: []});
-    expect(site.store.getState().sync.queueByUserId).toEqual({[TEST_SESSION.userId]: {}});
+    expect(site.store.getState().sync.failuresByUserId).toEqual({[TEST_SESSION.userId]: {}});
   });
 
   it.each([
@@ -234,6 +234,6 @@ describe('refused items', () => {
 
     site.store.dispatch(action);
 
-    expect(Object.keys(site.store.getState().sync.queueByUserId)).toEqual(expectedUserIds);
+    expect(Object.keys(site.store.getState().sync.failuresByUserId)).toEqual(expectedUserIds);
   });
 });

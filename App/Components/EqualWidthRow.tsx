@@ -3,8 +3,8 @@ import {StyleSheet, View} from 'react-native';
 
 import {Spacing} from '../Theme';
 
-/** Places buttons side by side at equal width. */
-export function ButtonRow({children}: {children: ReactNode}) {
+/** Places its children side by side at equal width. */
+export function EqualWidthRow({children}: {children: ReactNode}) {
   return (
     <View style={styles.row}>
       {Children.map(children, child => child && <View style={styles.cell}>{child}</View>)}
