@@ -79,6 +79,6 @@ const styles = StyleSheet.create({
     borderRadius: Metrics.cardRadius,
     backgroundColor: Colors.surface,
   },
-  content: {gap: Spacing.md, padding: 20},
-  actions: {gap: Spacing.sm, paddingHorizontal: 20, paddingBottom: 20},
+  content: {gap: Spacing.md, padding: 20, paddingBottom: Spacing.sm},
+  actions: {gap: Spacing.sm, padding: 20, paddingTop: Spacing.md},
 });

@@ -65,7 +65,7 @@ export function FormField<Values extends FieldValues, Parsed>({
       </View>
       {error?.message ? (
         <View accessible role="alert" style={styles.error}>
-          <Icon name="alert-circle" size={18} color={Colors.failed} />
+          <Icon name="alert-circle" size={20} color={Colors.failed} />
           <AppText color={Colors.failed} style={CommonStyles.fill}>
             {t(error.message as ParseKeys)}
           </AppText>
@@ -108,5 +108,5 @@ const styles = StyleSheet.create({
     paddingVertical: Spacing.md,
     textAlignVertical: 'top',
   },
-  error: {flexDirection: 'row', alignItems: 'center', gap: Spacing.xs},
+  error: {flexDirection: 'row', alignItems: 'flex-start', gap: Spacing.xs},
 });

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useRef} from 'react';
+import {useCallback, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScrollView} from 'react-native';
 import {useDispatch} from 'react-redux';
@@ -39,13 +39,15 @@ export function ChecklistStep({currentTap}: StepProps) {
     areItemsChecked(selectChecklist(state), SYSTEM_ITEMS),
   );
   const scrollRef = useRef<ScrollView>(null);
+  const hasNotes = notes !== '';
 
-  // On a small phone, the items that are still open would start below the visible area.
-  function revealTapItems() {
-    if (isSystemChecked && !notes) {
+  // On a small phone, the items that are still open would lie below the visible area.
+  const revealTapItems = useCallback(() => {
+    if (isSystemChecked && !hasNotes) {
       scrollRef.current?.scrollToEnd({animated: false});
     }
-  }
+  }, [isSystemChecked, hasNotes]);
+  useEffect(revealTapItems, [revealTapItems]);
 
   return (
     <Screen
