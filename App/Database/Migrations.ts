@@ -61,6 +61,8 @@ const MIGRATIONS: string[][] = [
     'CREATE INDEX location_parent ON location (parentId, deleted)',
     'CREATE INDEX tap_project ON tap (projectId)',
     'CREATE INDEX tap_location ON tap (locationId, deleted, id)',
+    'CREATE INDEX location_deleted ON location (deleted) WHERE deleted = 1',
+    'CREATE INDEX tap_deleted ON tap (deleted) WHERE deleted = 1',
     'CREATE INDEX photo_tap ON photo (tapId)',
     'CREATE INDEX run_tap ON run (tapId, deleted, sortTimestamp, result)',
     "CREATE INDEX run_running ON run (result) WHERE result = 'running'",
