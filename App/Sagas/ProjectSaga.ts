@@ -17,6 +17,7 @@ import {createUpdate} from '../Models/RecordChange';
 import type {ClosingWork, Project, ProjectStatus} from '../Models/Records';
 import {buildTreeCopyInserts} from '../Models/StructureChanges';
 import {NoticeActions} from '../Stores/Notice/Actions';
+import {selectProjectContents} from '../Stores/OpenProject/Selectors';
 import {ProjectActions} from '../Stores/Project/Actions';
 import {ProjectListActions} from '../Stores/ProjectList/Actions';
 import {selectProjectTab} from '../Stores/ProjectList/Selectors';
@@ -71,7 +72,11 @@ function* createProject(
 }
 
 function* repeatProject(context: UserContext, projectId: string, name: string): Saga<string> {
-  const source = yield* call(loadProjectContents, context.database, projectId);
+  const openContents = yield* select(selectProjectContents);
+  const source =
+    openContents?.project.id === projectId
+      ? openContents
+      : yield* call(loadProjectContents, context.database, projectId);
   if (!source) {
     throw new Error(`project ${projectId} is absent or deleted and cannot be repeated`);
   }

@@ -1,7 +1,9 @@
 import type {Page} from '@playwright/test';
+import type {UnknownAction} from '@reduxjs/toolkit';
 import kebabCase from 'lodash/kebabCase';
 
 import {SCAN_DURATION_MS} from '../../App/Sagas/ProbeScanSaga';
+import {ProbeActions} from '../../App/Stores/Probe/Actions';
 import {SIMULATED_PROBE, type ScriptedProbeClient} from '../../dev/Probe/ScriptedProbeClient';
 import {captureScreen} from '../browser/captureScreen';
 import {expect, getButton, navigateTo, openSignedIn, test} from '../browser/Preview';
@@ -88,6 +90,24 @@ test('searching without a result', async ({page, t}) => {
   await getButton(page, t('device.searchAgain')).click();
   await expect(page.getByText(t('device.scan.locationOff.title'))).toBeVisible();
   await captureScreen(page, 'device-location-off');
+});
+
+test('errors that the simulated probe cannot produce', async ({page, t}) => {
+  const dispatch = (action: UnknownAction) =>
+    page.evaluate(value => void window.preview.store.dispatch(value), action);
+  await configureProbe(page, {nearbyProbes: []});
+  await navigateTo(page, 'Device');
+  await expect(page.getByText(t('device.scan.scanning.title'))).toBeVisible();
+
+  await dispatch(ProbeActions.scanStatusChanged('throttled'));
+  await captureScreen(page, 'device-scan-throttled');
+
+  await dispatch(ProbeActions.scanStatusChanged('failed'));
+  await captureScreen(page, 'device-scan-failed');
+
+  const {id: probeId, name: probeName} = SIMULATED_PROBE;
+  await dispatch(ProbeActions.connectFailed({probeId, probeName, reason: 'incompatibleProbe'}));
+  await captureScreen(page, 'device-incompatible-probe');
 });
 
 test('the chip in the Projects header', async ({page, t}) => {
