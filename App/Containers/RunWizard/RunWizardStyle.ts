@@ -15,7 +15,7 @@ export const styles = StyleSheet.create({
   gaugeArea: {flexGrow: 1, minHeight: 180},
   gaugeValue: {...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center'},
   countdownCard: {gap: 0, paddingTop: Spacing.md},
-  liveChart: {flexGrow: 1, minHeight: 110, maxHeight: 420},
+  liveChart: {flexGrow: 1, minHeight: 110},
   spreadRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
