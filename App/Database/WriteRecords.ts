@@ -11,7 +11,7 @@ import {selectRecord} from './SelectRecords';
 import {CORRECTED_NOW_SQL, type UserDatabase} from './UserDatabase';
 
 /**
- * The path of every local write. In one transaction it applies `changes`, sets `updatedAt`, marks
+ * The path of every edit by the user. In one transaction it applies `changes`, sets `updatedAt`, marks
  * the rows as unsynced and reopens a completed project whose structure or results change.
  *
  * @param projectId The project to which all changes belong. Null skips the project rules.

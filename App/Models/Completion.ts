@@ -1,3 +1,4 @@
+import type {TapWithPath} from './LocationTree';
 import type {ClosingWork, Project, ProjectStatus} from './Records';
 import type {StatusCounts, TapStatus} from './TapStatus';
 
@@ -17,6 +18,15 @@ export const UNANSWERED_CLOSING_WORK: ClosingWork = {
 
 export function isOpenStatus(status: TapStatus): boolean {
   return status === 'pending' || status === 'failed';
+}
+
+export function listOpenTaps(
+  taps: TapWithPath[],
+  statusByTapId: ReadonlyMap<string, TapStatus>,
+): (TapWithPath & {status: TapStatus})[] {
+  return taps
+    .map(entry => ({...entry, status: statusByTapId.get(entry.tap.id) ?? 'pending'}))
+    .filter(({status}) => isOpenStatus(status));
 }
 
 export function countOpenTaps(counts: StatusCounts): number {

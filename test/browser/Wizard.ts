@@ -34,7 +34,7 @@ export async function connectProbeFromWizard(page: Page, t: TFunction = ENGLISH)
   await getButton(page, t('common.back')).click();
 }
 
-/** Ticks the open checklist items, starts, and waits for the Waiting step. */
+/** Checks the open checklist items, starts, and waits for the Waiting step. */
 export async function startMeasuring(page: Page, t: TFunction = ENGLISH) {
   for (const item of [...SYSTEM_ITEMS, ...TAP_ITEMS]) {
     await page.getByRole('checkbox', {name: t(`wizard.checklist.${item}.title`)}).check();

@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 
-import {countOpenTaps, getCompletionBlocker, isOpenStatus} from '../../Models/Completion';
+import {countOpenTaps, getCompletionBlocker, listOpenTaps} from '../../Models/Completion';
 import {estimateRemainingMs} from '../../Models/TimeEstimate';
 import {countByLocation} from '../../Models/TreeRows';
 import {
@@ -26,10 +26,7 @@ export const selectRemainingMs = createSelector(
 /** The pending and failed taps in tree order. */
 export const selectOpenTaps = createSelector(
   [selectOrderedTaps, selectStatusByTapId],
-  (taps, statusByTapId) =>
-    taps
-      .map(entry => ({...entry, status: statusByTapId.get(entry.tap.id) ?? 'pending'}))
-      .filter(({status}) => isOpenStatus(status)),
+  listOpenTaps,
 );
 
 export const selectCompletionBlocker = (state: RootState) =>

@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 
 import {isChecklistComplete} from '../../Models/Checklist';
-import {isOpenStatus} from '../../Models/Completion';
+import {listOpenTaps} from '../../Models/Completion';
 import {listTapsInScope} from '../../Models/TapQueue';
 import {countStatuses} from '../../Models/TapStatus';
 import {selectLocationTree, selectStatusByTapId, selectTapsById} from '../OpenProject/Selectors';
@@ -63,13 +63,10 @@ export function selectCurrentTapNotes(state: RootState): string {
 export const selectWizardSummary = createSelector(
   [selectLocationTree, selectStatusByTapId, selectWizardScope],
   (tree, statusByTapId, scope) => {
-    const taps = listTapsInScope(tree, scope?.locationId).map(entry => ({
-      ...entry,
-      status: statusByTapId.get(entry.tap.id) ?? 'pending',
-    }));
+    const taps = listTapsInScope(tree, scope?.locationId);
     return {
-      counts: countStatuses(taps.map(({status}) => status)),
-      openTaps: taps.filter(({status}) => isOpenStatus(status)),
+      counts: countStatuses(taps.map(({tap}) => statusByTapId.get(tap.id) ?? 'pending')),
+      openTaps: listOpenTaps(taps, statusByTapId),
     };
   },
 );

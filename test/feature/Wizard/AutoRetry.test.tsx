@@ -33,7 +33,7 @@ it('starts attempt 2 with the first reading of 70.3 °C and keeps attempt 1', as
   ]);
 });
 
-it('keeps the system items ticked after the retry passes', async () => {
+it('keeps the system items checked after the retry passes', async () => {
   const app = await startOnThresholdFailure();
   await streamReadings(app, repeatReading(72, 181));
 

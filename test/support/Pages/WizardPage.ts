@@ -54,7 +54,7 @@ export async function checkItems(items: string[]) {
   }
 }
 
-/** Ticks the open checklist items and starts. */
+/** Checks the open checklist items and starts. */
 export async function startMeasuring() {
   const checkedItems = getCheckedItems();
   await checkItems([...SYSTEM_ITEMS, ...TAP_ITEMS].filter(item => !checkedItems.includes(item)));
